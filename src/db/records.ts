@@ -1,0 +1,109 @@
+import { chunks } from '../domain/collections';
+import type { Day } from '../domain/day';
+import type { NamedRecord, RecordCounts, RecordType } from '../domain/records';
+import { readRecords, type EntryQuery } from './recordRows';
+import { ROWS_PER_STATEMENT, type Db } from './schema';
+
+/** Each part that is present narrows the records. */
+export interface RecordFilter {
+  propertyId?: string;
+  type?: RecordType;
+  roomId?: string;
+  pestType?: string;
+}
+
+function matching(db: Db, { propertyId, type, roomId, pestType }: RecordFilter): EntryQuery {
+  let query = db.selectFrom('entry');
+  if (propertyId) query = query.where('propertyId', '=', propertyId);
+  if (type) query = query.where('type', '=', type);
+  if (pestType) query = query.where('pestType', '=', pestType);
+  if (roomId) {
+    query = query.where(eb =>
+      eb.exists(
+        eb
+          .selectFrom('entryRoom')
+          .select('roomId')
+          .whereRef('entryId', '=', 'entry.id')
+          .where('roomId', '=', roomId),
+      ),
+    );
+  }
+  return query;
+}
+
+export function findRecords(db: Db, ids: string[]): Promise<NamedRecord[]> {
+  return readRecords(db.selectFrom('entry').where('id', 'in', ids));
+}
+
+export async function findRecord(db: Db, id: string): Promise<NamedRecord | undefined> {
+  return (await findRecords(db, [id]))[0];
+}
+
+/** Newest first. */
+export function listRecords(db: Db, filter: RecordFilter, limit: number): Promise<NamedRecord[]> {
+  return readRecords(
+    matching(db, filter).orderBy('date', 'desc').orderBy('seq', 'desc').limit(limit),
+  );
+}
+
+/**
+ * Hands every matching record to `visit`, oldest first, a batch at a time, so that an export never
+ * holds them all. `progress` includes the batch at hand and runs from 0 to 1.
+ */
+export async function forEachRecordBatch(
+  db: Db,
+  filter: RecordFilter,
+  visit: (records: NamedRecord[], progress: number) => Promise<void> | void,
+): Promise<void> {
+  const oldestFirst = (query: EntryQuery) => query.orderBy('date').orderBy('seq');
+  const rows = await oldestFirst(matching(db, filter)).select('seq').execute();
+  const batches = chunks(
+    rows.map(row => row.seq),
+    ROWS_PER_STATEMENT,
+  );
+  for (const [index, batch] of batches.entries()) {
+    const records = await readRecords(
+      oldestFirst(db.selectFrom('entry').where('seq', 'in', batch)),
+    );
+    await visit(records, (index + 1) / batches.length);
+  }
+}
+
+export async function countRecords(db: Db, filter: RecordFilter): Promise<RecordCounts> {
+  const rows = await matching(db, filter)
+    .select(eb => ['type', eb.fn.countAll<number>().as('count')])
+    .groupBy('type')
+    .execute();
+  return Object.fromEntries(rows.map(({ type, count }) => [type, count]));
+}
+
+/** The pests that a property's records name, in alphabetical order. */
+export async function listPests(db: Db, propertyId: string): Promise<string[]> {
+  const rows = await matching(db, { propertyId })
+    .select('pestType')
+    .distinct()
+    .orderBy('pestType')
+    .execute();
+  return rows.flatMap(row => row.pestType ?? []);
+}
+
+/** The records that `id` superseded. */
+export function listPredecessors(db: Db, id: string): Promise<NamedRecord[]> {
+  return readRecords(db.selectFrom('entry').where('supersededById', '=', id));
+}
+
+/** Planned records whose day has passed, oldest first. */
+export function listUnconfirmed(
+  db: Db,
+  today: Day,
+  propertyId: string | undefined,
+  limit: number,
+): Promise<NamedRecord[]> {
+  return readRecords(
+    matching(db, { propertyId })
+      .where(eb => eb('planned', '=', eb.lit(1)))
+      .where('date', '<', today)
+      .orderBy('date')
+      .limit(limit),
+  );
+}
