@@ -1,3 +1,17 @@
+/**
+ * Hermes refuses to compile `import.meta`. pdfkit mentions it, but reads it only for PDF/A color
+ * profiles, which the report does not use.
+ */
+const emptyImportMeta = ({ types }) => ({
+  visitor: {
+    MetaProperty(path) {
+      if (path.node.meta.name === 'import') path.replaceWith(types.objectExpression([]));
+    },
+  },
+});
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // React Native's preset leaves out `export * as name`, which some libraries are published with.
+  plugins: [emptyImportMeta, '@babel/plugin-transform-export-namespace-from'],
 };
