@@ -1,14 +1,46 @@
-const esModulePackages = ['kysely', 'p-limit', 'yocto-queue', 'uuid'];
+/** Published as ES modules or as source, which Jest must transform. Each is a name's beginning. */
+const untransformedPackages = [
+  'kysely',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@rneui',
+  '@shopify/flash-list',
+  'burnt',
+  'lucide-react-native',
+  'nitro-core',
+];
+
+const shared = {
+  testEnvironment: '<rootDir>/test/support/sqliteEnvironment.js',
+  transformIgnorePatterns: [`/node_modules/(?!${untransformedPackages.join('|')})`],
+};
+
+/** The phone adapters over their libraries' real JavaScript, with only native modules faked. */
+const phone = system => ({
+  ...shared,
+  displayName: system,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: system, platforms: [system, 'native'] },
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFilesAfterEnv: ['<rootDir>/test/native/fakes/install.js'],
+  testMatch: ['<rootDir>/test/native/*.test.js'],
+});
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
+      ...shared,
       displayName: 'logic',
-      testEnvironment: '<rootDir>/test/support/sqliteEnvironment.js',
       testMatch: ['<rootDir>/test/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
-      transformIgnorePatterns: [`/node_modules/(?!(${esModulePackages.join('|')})/)`],
     },
+    phone('ios'),
+    phone('android'),
   ],
 };

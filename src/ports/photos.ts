@@ -15,8 +15,9 @@ export interface JpegOptions {
 
 export interface PickedImage {
   /**
-   * Writes the image as a JPEG with upright pixels and no metadata. Gives null, and writes nothing,
-   * if the image cannot be decoded.
+   * Writes the image as a JPEG and gives its upright size. Its only metadata is an orientation tag,
+   * where the pixels cannot be turned (Android). Gives null, and writes nothing, if the image cannot
+   * be decoded.
    */
   saveJpeg(to: FilePath, options: JpegOptions): Promise<ImageSize | null>;
   /** Deletes the picker's temporary copies, which may still hold a location. */

@@ -1,0 +1,30 @@
+// Each fake follows its library's Objective-C, Swift, Java, Kotlin or C++ source, faults included.
+import { NativeModules } from 'react-native';
+import { ReactNativeBlobUtil } from './blobUtil';
+import { RNDocumentPicker, RNShare } from './documents';
+import { ImagePicker, RNCImageEditor } from './images';
+import { closeAllDatabases, NitroModulesProxy } from './nitroSqlite';
+import { NotifeeApiModule } from './notifee';
+import { erasePhone, resetPhone } from './phone';
+import { systemModules } from './system';
+import { RNZipArchive } from './zipArchive';
+
+globalThis.RN$Bridgeless = true;
+globalThis.RN$registerCallableModule = () => {};
+globalThis.NitroModulesProxy = NitroModulesProxy;
+Object.assign(NativeModules, systemModules, {
+  ImagePicker,
+  NotifeeApiModule,
+  ReactNativeBlobUtil,
+  RNCImageEditor,
+  RNDocumentPicker,
+  RNShare,
+  RNZipArchive,
+});
+
+beforeEach(() => {
+  closeAllDatabases();
+  resetPhone();
+  jest.clearAllMocks();
+});
+afterAll(erasePhone);
