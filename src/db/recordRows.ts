@@ -9,7 +9,7 @@ export function toEntryRow(record: LogRecord & Partial<RecordNames>): Insertable
   const { id, type, propertyId, date, pestType, cost, nextDueDate, ...rest } = record;
   const { supersededById, plannedSuccessorId, stoppedOn, planned, createdAt, ...others } = rest;
   const { updatedAt, roomIds, photos, propertyName, roomNames, ...details } = others;
-  const texts = [kind.title(record), pestType, ...kind.searchTexts(record)];
+  const texts = [kind.label, kind.title(record), pestType, ...kind.searchTexts(record)];
   return {
     id,
     type,

@@ -12,7 +12,7 @@ export interface RecordFilter {
   pestType?: string;
 }
 
-function matching(db: Db, { propertyId, type, roomId, pestType }: RecordFilter): EntryQuery {
+export function matching(db: Db, { propertyId, type, roomId, pestType }: RecordFilter): EntryQuery {
   let query = db.selectFrom('entry');
   if (propertyId) query = query.where('propertyId', '=', propertyId);
   if (type) query = query.where('type', '=', type);
@@ -77,8 +77,8 @@ export async function countRecords(db: Db, filter: RecordFilter): Promise<Record
   return Object.fromEntries(rows.map(({ type, count }) => [type, count]));
 }
 
-/** The pests that a property's records name, in alphabetical order. */
-export async function listPests(db: Db, propertyId: string): Promise<string[]> {
+/** The pests that records name, at one property or at all, in alphabetical order. */
+export async function listPests(db: Db, propertyId?: string): Promise<string[]> {
   const rows = await matching(db, { propertyId })
     .select('pestType')
     .distinct()

@@ -6,7 +6,7 @@ import { continues } from '../domain/series';
 import { DUE_SOON_DAYS, EXPIRING_DAYS } from '../domain/status';
 import { readRecords, type EntryQuery } from './recordRows';
 import { findRecords } from './records';
-import type { Db, Tables } from './schema';
+import { NO_LIMIT, type Db, type Tables } from './schema';
 
 /** `visits` are all reminders but contracts. `expiring` includes contracts that have expired. */
 export type ReminderGroup = 'overdue' | 'dueSoon' | 'expiring' | 'visits';
@@ -44,8 +44,13 @@ function openReminders(
 }
 
 /** By due date, which puts overdue ones first. */
-export function listReminders(db: Db, today: Day, filter: ReminderFilter, limit: number) {
+export function listReminders(db: Db, today: Day, filter: ReminderFilter, limit = NO_LIMIT) {
   return readRecords(openReminders(db, today, filter).orderBy('openDueDate').limit(limit));
+}
+
+export async function hasReminderAfter(db: Db, day: Day): Promise<boolean> {
+  const later = db.selectFrom('entry').select('seq').where('openDueDate', '>', day).limit(1);
+  return (await later.executeTakeFirst()) !== undefined;
 }
 
 export type ReminderCounts = Record<Exclude<ReminderGroup, 'visits'>, number>;

@@ -51,3 +51,6 @@ export type Db = Kysely<Tables>;
 
 /** Keeps the widest statement well under SQLite's 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 500;
+
+/** As the value of a LIMIT clause. */
+export const NO_LIMIT = -1;

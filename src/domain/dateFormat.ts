@@ -34,6 +34,11 @@ export function formatDay(day: Day, format: DateFormat): string {
   return WRITERS[format](year, month, dayOfMonth);
 }
 
+export function formatMonth(day: Day): string {
+  const { year, month } = dayParts(day);
+  return `${monthName(month)} ${year}`;
+}
+
 export function formatTime(time: Time, uses24HourClock: boolean): string {
   if (uses24HourClock) return time;
   const hour = Number(time.slice(0, 2));

@@ -42,3 +42,5 @@ export function daysBetween(from: Day, to: Day): number {
 }
 
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
+
+export const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;

@@ -49,3 +49,12 @@ export const photoIdOfFile = (fileName: string): string => fileName.replace(/\..
 export function photoIdsMissingFrom(kept: Photo[], candidates: { id: string }[]): string[] {
   return candidates.map(({ id }) => id).filter(id => !kept.some(photo => photo.id === id));
 }
+
+/** `paired` alternates before and after photos, for as long as both last. */
+export function pairBeforeAndAfter(photos: Photo[]) {
+  const afters = photos.filter(photo => photo.tag === 'after');
+  const paired = photos
+    .filter(photo => photo.tag === 'before')
+    .flatMap((before, index) => (afters[index] ? [before, afters[index]] : []));
+  return { paired, others: photos.filter(photo => !paired.includes(photo)) };
+}

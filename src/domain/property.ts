@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { Timestamp } from './clock';
 import { choice, optionalText, requiredText, TEXT_LIMITS } from './fields';
+import { joined } from './text';
 
 export const PROPERTY_TYPES = {
   house: 'House',
@@ -44,4 +45,8 @@ export function propertyForm(property?: Property): PropertyForm {
     addressText: property?.addressText ?? '',
     notes: property?.notes ?? '',
   };
+}
+
+export function describeProperty({ type, addressText }: Property): string {
+  return joined([PROPERTY_TYPES[type], addressText]);
 }

@@ -1,6 +1,7 @@
-import type { Timestamp } from './clock';
+import { dayOf, type Timestamp } from './clock';
 import { defaultDateFormat, type DateFormat } from './dateFormat';
 import { daysBetween, type Day } from './day';
+import type { Formatter } from './formatter';
 import type { Locale } from './locale';
 
 /** The user's choices. They are the only settings that travel in a backup. */
@@ -52,4 +53,8 @@ export function needsBackupNudge(settings: Settings, today: Day): boolean {
   return (
     changedSince !== null && isLongAgo(changedSince) && (!dismissedOn || isLongAgo(dismissedOn))
   );
+}
+
+export function describeLastBackup({ lastBackupAt }: Settings, format: Formatter): string {
+  return lastBackupAt ? `Last backup ${format.day(dayOf(lastBackupAt))}` : 'No backup yet';
 }

@@ -10,12 +10,20 @@ type ContractStatus = 'renewed' | 'ended' | 'expired' | 'expiring' | 'active';
 type NoticeStatus = 'answered' | 'unanswered';
 export type Status = RepeatStatus | ContractStatus | NoticeStatus;
 
+export function hasOpenReminder({ nextDueDate, supersededById, stoppedOn }: LogRecord): boolean {
+  return nextDueDate !== null && !supersededById && !stoppedOn;
+}
+
+export function dueBand(dueDate: Day, today: Day) {
+  if (dueDate < today) return 'overdue';
+  return daysBetween(today, dueDate) <= DUE_SOON_DAYS ? 'due soon' : 'scheduled';
+}
+
 function repeatStatus(record: LogRecord, today: Day): RepeatStatus {
   if (record.supersededById) return 'superseded';
   if (!record.nextDueDate) return 'none';
   if (record.stoppedOn) return 'stopped';
-  if (record.nextDueDate < today) return 'overdue';
-  return daysBetween(today, record.nextDueDate) <= DUE_SOON_DAYS ? 'due soon' : 'scheduled';
+  return dueBand(record.nextDueDate, today);
 }
 
 function contractStatus(contract: LogRecord<'contract'>, today: Day): ContractStatus {

@@ -2,10 +2,10 @@ import Joi from 'joi';
 import type { Timestamp } from '../clock';
 import type { Day } from '../day';
 import type { DecimalSeparator } from '../decimal';
-import { optionalText, TEXT_LIMITS } from '../fields';
+import { choice, optionalText, TEXT_LIMITS } from '../fields';
 import type { Formatter } from '../formatter';
 import type { Money } from '../money';
-import { MAX_PHOTOS_PER_RECORD, type Photo, type PhotoTag } from '../photo';
+import { MAX_PHOTOS_PER_RECORD, PHOTO_TAGS, type Photo, type PhotoTag } from '../photo';
 
 /** What every kind of record has. Lists, reminders, totals and filters need nothing more. */
 export interface RecordBase {
@@ -74,7 +74,8 @@ export interface RecordKind<Content, Form> {
   };
 }
 
-export const captionSchema = Joi.object<{ caption: string | null }>({
+export const photoLabelSchema = Joi.object({
+  tag: choice(PHOTO_TAGS, 'Choose a tag.'),
   caption: optionalText('Caption', TEXT_LIMITS.line),
 });
 

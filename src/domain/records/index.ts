@@ -1,5 +1,5 @@
 import { keysOf } from '../collections';
-import { counted } from '../text';
+import { counted, joined } from '../text';
 import type { FormBase, RecordBase, RecordKind } from './base';
 import { contract } from './contract';
 import { inspection } from './inspection';
@@ -48,4 +48,11 @@ export function describeCounts(counts: RecordCounts): string[] {
     const count = counts[type];
     return count ? counted(count, KINDS[type].label, KINDS[type].plural).toLowerCase() : [];
   });
+}
+
+/** `4 records (3 treatments, 1 sighting) and 2 photos` */
+export function describeHoldings(counts: RecordCounts, photos: number): string {
+  const kinds = describeCounts(counts).join(', ');
+  const records = joined([counted(totalOf(counts), 'record'), kinds && `(${kinds})`], ' ');
+  return joined([records, photos > 0 && counted(photos, 'photo')], ' and ');
 }

@@ -115,7 +115,7 @@ export const inspection: RecordKind<InspectionContent, InspectionForm> = {
 
   schedule: ({ date, interval }) => ({ date, nextDueDate: nextDueDate(date, interval) }),
 
-  title: content => `Inspection: ${content.pestType}`,
+  title: content => content.pestType,
 
   summary: content => joined([FINDINGS[content.finding], content.company]),
 

@@ -95,7 +95,7 @@ export const notice: RecordKind<NoticeContent, NoticeForm> = {
 
   schedule: ({ date }) => ({ date, nextDueDate: null }),
 
-  title: content => `Notice to ${content.recipient}`,
+  title: content => `To ${content.recipient}`,
 
   summary: content => joined([NOTICE_METHODS[content.method], content.message]),
 

@@ -51,7 +51,7 @@ export interface IntervalForm {
   unit: IntervalUnit;
 }
 
-export const intervalField = Joi.object({
+export const intervalField = Joi.object<Interval | null, false, IntervalForm>({
   kind: choice(INTERVAL_KINDS, 'Choose a repeat interval.'),
   unit: choice(INTERVAL_UNITS, 'Choose days, weeks or months.'),
   count: Joi.when('kind', {

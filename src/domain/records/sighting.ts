@@ -83,7 +83,7 @@ export const sighting: RecordKind<SightingContent, SightingForm> = {
 
   schedule: ({ seenAt }) => ({ date: dayOf(seenAt), nextDueDate: null }),
 
-  title: content => `${content.pestType} seen`,
+  title: content => content.pestType,
 
   summary: ({ evidence, count, note }) =>
     joined([
