@@ -1,0 +1,79 @@
+import { observer } from 'mobx-react-lite';
+import type { Formatter } from '../../domain/formatter';
+import { KINDS, type NamedRecord } from '../../domain/records';
+import { statusLabel } from '../../domain/status';
+import { joined } from '../../domain/text';
+import { useSession } from '../../stores/useSession';
+import { IconTile } from '../../ui/Icon';
+import { RowFrame, RowLine } from '../../ui/Row';
+import { Hint, Text } from '../../ui/Text';
+import { useStackNavigation } from '../navigation/routes';
+import { Thumbnail } from '../photos/PhotoImage';
+import { KIND_LOOKS } from './kindLooks';
+import { StatusBadges } from './StatusBadges';
+
+const LEADING_SIZE = 40;
+
+function describeRooms(names: string[]): string {
+  return names.length > 2 ? `${names[0]} and ${names.length - 1} more` : names.join(', ');
+}
+
+function describeWhen(record: NamedRecord, asReminder: boolean, format: Formatter): string {
+  if (record.type === 'contract') return `until ${format.day(record.expiryDate)}`;
+  if (asReminder && record.nextDueDate) return `due ${format.day(record.nextDueDate)}`;
+  return format.day(record.date);
+}
+
+interface Props {
+  record: NamedRecord;
+  /** For lists that span properties. */
+  withProperty?: boolean;
+  /** Shows the due date in place of the record's own. */
+  asReminder?: boolean;
+}
+
+export const RecordRow = observer(function RecordRow({
+  record,
+  withProperty,
+  asReminder = false,
+}: Props) {
+  const { clock, settings, properties } = useSession();
+  const navigation = useStackNavigation();
+  const kind = KINDS[record.type];
+  const status = statusLabel(record, clock.today);
+  const hasLapsed = status?.tone === 'danger';
+  const [photo] = record.photos;
+  const details = joined([
+    withProperty && properties.all.length > 1 && record.propertyName,
+    describeRooms(record.roomNames),
+    kind.summary(record),
+  ]);
+
+  return (
+    <RowFrame
+      onPress={() => navigation.navigate('Record', { recordId: record.id }, { pop: true })}
+      leading={
+        photo && !asReminder ? (
+          <Thumbnail photo={photo} size={LEADING_SIZE} />
+        ) : (
+          <IconTile
+            glyph={KIND_LOOKS[record.type].icon}
+            tone={hasLapsed ? 'danger' : 'good'}
+            size={LEADING_SIZE}
+          />
+        )
+      }
+    >
+      <RowLine>
+        <Text variant="strong" color={hasLapsed ? 'danger' : 'text'} numberOfLines={2}>
+          {kind.title(record)}
+        </Text>
+        <StatusBadges planned={record.planned} status={status} />
+      </RowLine>
+      <Hint numberOfLines={1}>{details}</Hint>
+      <Text variant="caption" color="muted">
+        {joined([kind.label, describeWhen(record, asReminder, settings.format)])}
+      </Text>
+    </RowFrame>
+  );
+});

@@ -1,0 +1,31 @@
+import type { Formatter } from '../../../domain/formatter';
+import { KINDS, type NamedRecord } from '../../../domain/records';
+import type { Fact } from '../../../domain/records/base';
+import { RowGroup } from '../../../ui/Card';
+import { RowFrame, RowLine } from '../../../ui/Row';
+import { Hint, Text } from '../../../ui/Text';
+
+export function RecordFacts({ record, format }: { record: NamedRecord; format: Formatter }) {
+  const kind = KINDS[record.type];
+  const facts: Fact[] = [
+    [record.roomNames.length > 1 ? 'Rooms' : 'Room', record.roomNames.join(', ')],
+    ['Pest type', record.pestType === kind.title(record) ? null : record.pestType],
+    ...kind.facts(record, format),
+    ['Cost', record.cost && format.money(record.cost)],
+    ['Entered', format.moment(record.createdAt)],
+  ];
+  return (
+    <RowGroup>
+      {facts
+        .filter(([, value]) => value)
+        .map(([label, value], index) => (
+          <RowFrame key={index}>
+            <RowLine>
+              <Hint>{label}</Hint>
+              <Text selectable>{value}</Text>
+            </RowLine>
+          </RowFrame>
+        ))}
+    </RowGroup>
+  );
+}
