@@ -20,6 +20,9 @@ export interface DatasetSize {
   today: Day;
 }
 
+/** 50,000 records make 200 properties. */
+export const propertiesFor = (records: number) => Math.ceil(records / 250);
+
 const HISTORY_DAYS = 5 * 365;
 const PRODUCTS = ['Sample Gel Bait', 'Sample Barrier SC', 'Sample Dust', 'Sample Granules'];
 const COMPANIES = ['Sample Pest Co.', 'Example Termite Services', 'Demo Exterminators'];

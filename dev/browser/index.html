@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Pest Treatment Log</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <aside id="panel" aria-label="Dev panel"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
