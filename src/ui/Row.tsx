@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Pressable, Switch, View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Hint, Text } from './Text';
@@ -37,7 +37,12 @@ export function RowFrame({ onPress, leading, trailing, children, ...accessibilit
 
 /** A row's first line: two things apart, or one above the other where they do not fit. */
 export function RowLine({ children }: { children: ReactNode }) {
-  return <View style={useStyles().line}>{children}</View>;
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      {Children.map(children, child => child && <View style={styles.linePart}>{child}</View>)}
+    </View>
+  );
 }
 
 interface RowProps {
@@ -128,4 +133,5 @@ const useStyles = themedStyles(colors => ({
     columnGap: space.md,
     rowGap: 2,
   },
+  linePart: { flexShrink: 1 },
 }));

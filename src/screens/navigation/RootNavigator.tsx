@@ -22,6 +22,9 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** For screens whose first row continues the header. */
+const OPEN_HEADER = { headerShadowVisible: false };
+
 const font = <const Weight,>(fontWeight: Weight) => ({ fontFamily: 'System', fontWeight });
 
 function navigationTheme(scheme: Scheme): Theme {
@@ -48,7 +51,6 @@ export const RootNavigator = memo(function RootNavigator() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={({ navigation }) => ({
-          headerShadowVisible: false,
           headerTitleAlign: 'center',
           headerTitleStyle: TYPE.strong,
           headerLeft: () => (
@@ -62,7 +64,7 @@ export const RootNavigator = memo(function RootNavigator() {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
-        <Stack.Screen name="Property" component={PropertyScreen} />
+        <Stack.Screen name="Property" component={PropertyScreen} options={OPEN_HEADER} />
         <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
         <Stack.Screen
           name="Record"
@@ -79,7 +81,7 @@ export const RootNavigator = memo(function RootNavigator() {
           component={PhotoViewerScreen}
           options={{ headerShown: false, animation: 'fade' }}
         />
-        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} options={OPEN_HEADER} />
         <Stack.Screen name="Trends" component={TrendsScreen} />
         <Stack.Screen
           name="Report"

@@ -1,19 +1,14 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { findProperty } from '../../db/properties';
-import { describeProperty } from '../../domain/property';
 import { KINDS, RECORD_TYPES, type RecordType } from '../../domain/records';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { useSession } from '../../stores/useSession';
 import { FloatingButton } from '../../ui/FloatingButton';
-import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { TabStrip } from '../../ui/TabStrip';
-import { Hint, Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import type { ScreenProps } from '../navigation/routes';
 import { useHeader } from '../navigation/useHeader';
 import { useOpenForm } from '../records/form/useOpenForm';
@@ -44,7 +39,7 @@ export const PropertyScreen = observer(function PropertyScreen({
   const openForm = useOpenForm();
   const { showMenu } = usePropertyMenu();
   const [tab, setTab] = useState<Tab>('timeline');
-  useHeader('Property', {
+  useHeader(property?.name ?? 'Property', {
     label: 'More actions',
     icon: Ellipsis,
     onPress: () => property && showMenu(property),
@@ -74,12 +69,6 @@ export const PropertyScreen = observer(function PropertyScreen({
 
   return (
     <Screen scrolls={false}>
-      <Stack gap="xs" style={styles.heading}>
-        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {property.name}
-        </Text>
-        <Hint numberOfLines={1}>{describeProperty(property)}</Hint>
-      </Stack>
       <TabStrip tabs={TABS} selected={tab} onSelect={setTab} />
       {tab === 'timeline' ? (
         <TimelineTab property={property} initialRoomId={roomId} />
@@ -91,8 +80,4 @@ export const PropertyScreen = observer(function PropertyScreen({
       <FloatingButton label="Add record" onPress={showAddMenu} />
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 });

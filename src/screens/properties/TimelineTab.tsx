@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { listRooms } from '../../db/rooms';
-import type { Property } from '../../domain/property';
+import { describeProperty, type Property } from '../../domain/property';
 import { KINDS, RECORD_TYPES, type RecordType } from '../../domain/records';
+import { joined } from '../../domain/text';
 import { useLiveQuery } from '../../stores/useLiveQuery';
 import { FilterChip, withAll } from '../../ui/FilterChip';
 import { Inline } from '../../ui/layout';
@@ -16,7 +17,8 @@ interface Props {
   initialRoomId?: string;
 }
 
-export function TimelineTab({ property: { id: propertyId, notes }, initialRoomId }: Props) {
+export function TimelineTab({ property, initialRoomId }: Props) {
+  const propertyId = property.id;
   const [type, setType] = useState<RecordType>();
   const [roomId, setRoomId] = useState(initialRoomId);
   const [pestType, setPestType] = useState<string>();
@@ -25,7 +27,7 @@ export function TimelineTab({ property: { id: propertyId, notes }, initialRoomId
 
   return (
     <RecordList {...{ propertyId, type, roomId, pestType }}>
-      {notes && <Hint numberOfLines={4}>{notes}</Hint>}
+      <Hint numberOfLines={5}>{joined([describeProperty(property), property.notes], '\n')}</Hint>
       <Inline>
         <FilterChip
           title="Kind"

@@ -4,12 +4,11 @@ import { KINDS, type NamedRecord } from '../../domain/records';
 import { statusLabel } from '../../domain/status';
 import { joined } from '../../domain/text';
 import { useSession } from '../../stores/useSession';
-import { IconTile } from '../../ui/Icon';
 import { RowFrame, RowLine } from '../../ui/Row';
 import { Hint, Text } from '../../ui/Text';
 import { useStackNavigation } from '../navigation/routes';
 import { Thumbnail } from '../photos/PhotoImage';
-import { KIND_LOOKS } from './kindLooks';
+import { KindTile } from './KindTile';
 import { StatusBadges } from './StatusBadges';
 
 const LEADING_SIZE = 40;
@@ -43,10 +42,11 @@ export const RecordRow = observer(function RecordRow({
   const status = statusLabel(record, clock.today);
   const hasLapsed = status?.tone === 'danger';
   const [photo] = record.photos;
+  const rooms = describeRooms(record.roomNames);
   const details = joined([
     withProperty && properties.all.length > 1 && record.propertyName,
-    describeRooms(record.roomNames),
-    kind.summary(record),
+    rooms,
+    !(asReminder && rooms) && kind.summary(record),
   ]);
 
   return (
@@ -56,11 +56,7 @@ export const RecordRow = observer(function RecordRow({
         photo && !asReminder ? (
           <Thumbnail photo={photo} size={LEADING_SIZE} />
         ) : (
-          <IconTile
-            glyph={KIND_LOOKS[record.type].icon}
-            tone={hasLapsed ? 'danger' : 'good'}
-            size={LEADING_SIZE}
-          />
+          <KindTile type={record.type} hasLapsed={hasLapsed} size={LEADING_SIZE} />
         )
       }
     >

@@ -4,11 +4,10 @@ import type { Formatter } from '../../../domain/formatter';
 import { KINDS, type NamedRecord } from '../../../domain/records';
 import { hasOpenReminder, statusLabel } from '../../../domain/status';
 import { Card } from '../../../ui/Card';
-import { IconTile } from '../../../ui/Icon';
 import { RowLine } from '../../../ui/Row';
 import { Hint, Text } from '../../../ui/Text';
 import { space } from '../../../ui/theme';
-import { KIND_LOOKS } from '../kindLooks';
+import { KindTile } from '../KindTile';
 import { StatusBadges } from '../StatusBadges';
 
 interface Props {
@@ -32,11 +31,7 @@ export function RecordHeading({ record, today, format }: Props) {
   return (
     <Card>
       <View style={styles.top}>
-        <IconTile
-          glyph={KIND_LOOKS[record.type].icon}
-          tone={hasLapsed ? 'danger' : 'good'}
-          size={52}
-        />
+        <KindTile type={record.type} hasLapsed={hasLapsed} size={52} />
         <View style={styles.names}>
           <Text role="heading" aria-level={2} variant="title">
             {KINDS[record.type].title(record)}
