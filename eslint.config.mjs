@@ -55,7 +55,6 @@ export default defineConfig(
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { name: 'date-fns', message: byOwnPath },
         { name: 'lucide-react-native', message: byOwnPath, allowTypeImports: true },
       ],
     },

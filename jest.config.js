@@ -1,5 +1,6 @@
 /** Published as ES modules or as source, which Jest must transform. Each is a name's beginning. */
 const untransformedPackages = [
+  '@exodus/bytes',
   'kysely',
   'p-limit',
   'yocto-queue',
