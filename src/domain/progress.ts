@@ -1,3 +1,5 @@
+import { chunks } from './collections';
+
 /** Told how much of a long job is done, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
@@ -10,6 +12,11 @@ export function progressBetween(onProgress: OnProgress, from: number, to: number
 export interface Job {
   onProgress: OnProgress;
   signal?: AbortSignal;
+}
+
+/** One step of a job, which takes the share `from` to `to` of its progress. */
+export function partOf(job: Job, from: number, to: number): Job {
+  return { ...job, onProgress: progressBetween(job.onProgress, from, to) };
 }
 
 const LONGEST_STRETCH_MS = 40;
@@ -27,4 +34,21 @@ export function pacer({ signal }: Pick<Job, 'signal'>): () => Promise<void> {
     }
     if (signal?.aborted) throw new Error('Cancelled.');
   };
+}
+
+const ITEMS_PER_STEP = 100;
+
+/** A loop that reports its progress, can be cancelled and leaves the screen responsive. */
+export async function forEachPaced<Item>(
+  items: readonly Item[],
+  job: Job,
+  visit: (item: Item) => void,
+): Promise<void> {
+  const pace = pacer(job);
+  const steps = chunks(items, ITEMS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    for (const item of step) visit(item);
+    job.onProgress((index + 1) / steps.length);
+    await pace();
+  }
 }

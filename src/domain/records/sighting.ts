@@ -24,6 +24,8 @@ export const SIGHTING_EVIDENCE = {
 };
 type Evidence = keyof typeof SIGHTING_EVIDENCE;
 
+export const MAX_SEEN = 1_000_000;
+
 export interface SightingContent {
   roomIds: string[];
   pestType: string;
@@ -60,7 +62,7 @@ export const sighting: RecordKind<SightingContent, SightingForm> = {
     }).custom(({ date, time }: { date: Day; time: Time | null }) => joined([date, time], 'T')),
     note: optionalText('Note', TEXT_LIMITS.shortNote),
     evidence: optionalChoice(SIGHTING_EVIDENCE),
-    count: optional(text => readWholeNumber(text, 1, 1_000_000)),
+    count: optional(text => readWholeNumber(text, 1, MAX_SEEN)),
   }),
 
   blankForm: ({ now }) => ({
