@@ -1,3 +1,5 @@
+import { joined } from './text';
+
 // Stored amounts depend on these digit counts, so they are fixed here (from ISO 4217) and not
 // taken from Intl, whose answers differ between system versions.
 const NO_DECIMALS = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
@@ -51,9 +53,18 @@ export const CURRENCY_NAMES: Record<string, string> = {
   VND: 'Vietnamese dong',
 };
 
+/** For choosing one from a list. `first` is offered even if it has no name here. */
+export function currencyOptions(first: string) {
+  const codes = new Set([first, ...Object.keys(CURRENCY_NAMES)]);
+  return [...codes].map(code => ({ value: code, label: joined([code, CURRENCY_NAMES[code]]) }));
+}
+
+const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD', 'TWD', 'ARS', 'CLP', 'COP'];
+
 /** The currencies that share each sign, the likeliest first. */
 const SIGNS: Record<string, string[]> = {
-  $: ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD', 'TWD', 'ARS', 'CLP', 'COP'],
+  $: DOLLARS,
+  DOLLARS,
   US$: ['USD'],
   C$: ['CAD'],
   CA$: ['CAD'],
@@ -64,6 +75,8 @@ const SIGNS: Record<string, string[]> = {
   HK$: ['HKD'],
   R$: ['BRL'],
   '€': ['EUR'],
+  EURO: ['EUR'],
+  EUROS: ['EUR'],
   '£': ['GBP'],
   '¥': ['JPY', 'CNY'],
   円: ['JPY'],

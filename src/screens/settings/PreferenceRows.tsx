@@ -2,10 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Coins from 'lucide-react-native/icons/coins';
 import { observer } from 'mobx-react-lite';
-import { CURRENCY_NAMES } from '../../domain/currency';
+import { currencyOptions } from '../../domain/currency';
 import { DATE_FORMATS, formatDay, twoDigits } from '../../domain/dateFormat';
 import type { Preferences } from '../../domain/settings';
-import { joined } from '../../domain/text';
 import { useSession } from '../../stores/useSession';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -37,9 +36,7 @@ export const PreferenceRows = observer(function PreferenceRows() {
 
   const writeHour = (hour: number) => format.time(`${twoDigits(hour)}:00`);
   const hours = Array.from({ length: 24 }, (_, hour) => ({ value: hour, label: writeHour(hour) }));
-  const currencies = [...new Set([clock.locale.currency, ...Object.keys(CURRENCY_NAMES)])].map(
-    code => ({ value: code, label: joined([code, CURRENCY_NAMES[code]]) }),
-  );
+  const currencies = currencyOptions(clock.locale.currency);
   // No one can mistake this day's month for its day.
   const exampleDay = `${clock.today.slice(0, 4)}-12-31`;
   const dateFormats = DATE_FORMATS.map(value => ({ value, label: formatDay(exampleDay, value) }));
