@@ -46,17 +46,19 @@ export function listRecords(db: Db, filter: RecordFilter, limit: number): Promis
   );
 }
 
+type BatchVisitor = (records: NamedRecord[], progress: number) => Promise<void> | void;
+
 /**
  * Hands every matching record to `visit`, oldest first, a batch at a time, so that an export never
  * holds them all. `progress` includes the batch at hand and runs from 0 to 1.
  */
-export async function forEachRecordBatch(
-  db: Db,
-  filter: RecordFilter,
-  visit: (records: NamedRecord[], progress: number) => Promise<void> | void,
-): Promise<void> {
+export function forEachRecordBatch(db: Db, filter: RecordFilter, visit: BatchVisitor) {
+  return forEachBatchOf(db, matching(db, filter), visit);
+}
+
+export async function forEachBatchOf(db: Db, entries: EntryQuery, visit: BatchVisitor) {
   const oldestFirst = (query: EntryQuery) => query.orderBy('date').orderBy('seq');
-  const rows = await oldestFirst(matching(db, filter)).select('seq').execute();
+  const rows = await oldestFirst(entries).select('seq').execute();
   const batches = chunks(
     rows.map(row => row.seq),
     ROWS_PER_STATEMENT,

@@ -31,7 +31,7 @@ export interface EntryTable extends Searchable {
   openDueDate: GeneratedAlways<Day | null>;
   createdAt: Timestamp;
   updatedAt: Timestamp;
-  /** JSON of the fields that only this kind has. No query filters or sorts by them. */
+  /** JSON of the fields that only this kind has. No index covers them. */
   details: string;
 }
 

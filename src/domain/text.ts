@@ -30,6 +30,9 @@ export function naturalSortKey(text: string): string {
   return fold(text).replace(/\d+/g, digits => digits.padStart(10, '0'));
 }
 
+/** For sorting days and folded text. `localeCompare` is far slower, above all on a phone. */
+export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+
 export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }

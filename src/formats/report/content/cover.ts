@@ -1,0 +1,95 @@
+import { APP_NAME, NON_GOVERNMENT_NOTICE } from '../../../domain/disclaimers';
+import { describeProperty } from '../../../domain/property';
+import { UNNAMED_PEST_RULE } from '../../../domain/report/options';
+import type { Report } from '../../../domain/report/report';
+import { counted, formatCount, joined } from '../../../domain/text';
+import { say, type Passage, type ReportDocument, type Section, type Table } from '../document';
+import { COLORS } from '../look';
+import { fact, FACT_COLUMNS, summaryTables } from './summary';
+import type { Voice } from './voice';
+
+const ABOUT: Passage = {
+  tint: COLORS.neutralTint,
+  paragraphs: [
+    say('This is the owner’s or occupant’s own record, not an inspection report.', 'strong'),
+    say(NON_GOVERNMENT_NOTICE, 'neutral'),
+  ],
+};
+
+export function isPartial({ options }: Report): boolean {
+  return Boolean(options.from ?? options.to ?? options.pests.length);
+}
+
+function partialWarning({ options, records, recordsAtProperty }: Report): Passage {
+  const limits = joined(
+    [(options.from ?? options.to) && 'period', options.pests.length > 0 && 'pests'],
+    ' and ',
+  );
+  const share = `${formatCount(records.length)} of the ${counted(recordsAtProperty, 'record')}`;
+  return {
+    tint: COLORS.warningTint,
+    paragraphs: [
+      say('This is a partial report.', 'warning'),
+      say(`It is limited to the ${limits} below, and holds ${share} kept for this property.`),
+    ],
+  };
+}
+
+function describePeriod({ options: { from, to } }: Report, { format }: Voice): string {
+  if (from && to) return `${format.day(from)} to ${format.day(to)}`;
+  if (from) return `From ${format.day(from)}`;
+  return to ? `Up to ${format.day(to)}` : 'All dates';
+}
+
+function scopeTable(report: Report, voice: Voice): Table {
+  const { from, to, pests, withoutCosts } = report.options;
+  const [first] = report.records;
+  const periodNote =
+    (from ?? to)
+      ? 'A contract is included if any of its term falls in this period.'
+      : first && `The earliest record is dated ${voice.format.day(first.date)}.`;
+  return {
+    columns: FACT_COLUMNS,
+    rows: [
+      fact('Generated', say(`${voice.format.moment(report.generatedAt)}, with ${APP_NAME}`)),
+      fact('Period', say(describePeriod(report, voice)), say(periodNote, 'small')),
+      pests.length > 0
+        ? fact('Pests', say(`Only ${pests.join(', ')}`), say(UNNAMED_PEST_RULE, 'small'))
+        : fact('Pests', say('All pests')),
+      ...(withoutCosts ? [fact('Costs', say('Left out of this report'))] : []),
+    ],
+  };
+}
+
+export function coverOf(
+  report: Report,
+  kind: string,
+  sections: Section[],
+  voice: Voice,
+): ReportDocument['cover'] {
+  const { property } = report;
+  const heading = [
+    say(kind, 'section'),
+    say(property.name, 'title'),
+    say(describeProperty(property), 'subtitle'),
+  ];
+  const opening = [
+    { paragraphs: heading },
+    ABOUT,
+    ...(isPartial(report) ? [partialWarning(report)] : []),
+    scopeTable(report, voice),
+    ...summaryTables(report, voice),
+  ];
+  return pageOf => [
+    ...opening,
+    {
+      title: 'Contents',
+      columns: [...FACT_COLUMNS, { width: 64, alignRight: true }],
+      rows: sections.map(section => {
+        const page = pageOf(section);
+        const { cells } = fact(section.title, say(section.holds));
+        return { cells: [...cells, [say(page !== undefined && `page ${page}`, 'neutral')]] };
+      }),
+    },
+  ];
+}

@@ -1,0 +1,2 @@
+export { describeReport } from './content/describeReport';
+export { writePdf, type WrittenReport } from './pdf/writePdf';
