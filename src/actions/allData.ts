@@ -18,10 +18,9 @@ async function settingsToKeep({ storage, device }: Context): Promise<Partial<Set
  * Swaps the database for one that holds this phone's own settings and what `fill` writes. Call it
  * within `exclusively`, and `removeLeftovers` after it.
  */
-export async function replaceAllData(context: Context, fill?: (tx: Db) => Promise<void>) {
-  const kept = await settingsToKeep(context);
-  await context.storage.replace(async tx => {
-    await writeSettings(tx, kept);
+export function replaceAllData(context: Context, fill?: (tx: Db) => Promise<void>): Promise<void> {
+  return context.storage.replace(async tx => {
+    await writeSettings(tx, await settingsToKeep(context));
     await fill?.(tx);
   });
 }

@@ -25,12 +25,11 @@ export interface DatabaseFile {
   close(): Promise<void>;
 }
 
-/** Opens a file and runs `prepare` on it. If that fails, the file is closed again. */
+/** Creates the file if it is missing, and writes nothing to it. */
 export async function openFile(
   databases: Databases,
   generation: number,
   onDamage: () => void,
-  prepare: (db: Db) => Promise<void>,
 ): Promise<DatabaseFile> {
   const connection = await databases.open(fileNameOf(generation));
   const db = new Kysely<Tables>({
@@ -43,7 +42,6 @@ export async function openFile(
     await connection.run('pragma foreign_keys = on', []);
     // Without this, deleted text stays readable in the file's free pages.
     await connection.run('pragma secure_delete = on', []);
-    await prepare(db);
   } catch (error) {
     await connection.close();
     throw error;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Signal } from '../domain/signal';
 import type { Databases } from '../ports/databases';
 import {
@@ -7,14 +8,14 @@ import {
   showsDamage,
   type DatabaseFile,
 } from './databaseFile';
-import { migrate, SCHEMA_VERSION, schemaVersion } from './migrate';
+import { applyMigrations, migrate, schemaVersion, type Migrations } from './migrate';
+import { MIGRATIONS } from './migrations';
 import type { Db } from './schema';
 
 /** A newer or damaged database is left exactly as it was found. */
 export type Opening = 'created' | 'opened' | 'newer' | 'damaged';
 
-class NewerSchema extends Error {}
-class UnfinishedReplacement extends Error {}
+const FIRST_GENERATION = 1;
 
 /**
  * The app's database. Its files are numbered, and the highest one with a schema is in use. That
@@ -27,8 +28,12 @@ export class Storage {
   readonly damageFound = new Signal();
   isDamaged = false;
   private file?: DatabaseFile;
+  private replacing?: Promise<unknown>;
 
-  constructor(private readonly databases: Databases) {}
+  constructor(
+    private readonly databases: Databases,
+    private readonly migrations: Migrations = MIGRATIONS,
+  ) {}
 
   get db(): Db {
     if (!this.file) throw new Error('The database is not open.');
@@ -37,27 +42,17 @@ export class Storage {
 
   async open(): Promise<Opening> {
     await this.close();
-    this.isDamaged = false;
-    const [newest, previous] = await listGenerations(this.databases);
-    const generation = newest ?? 1;
-    try {
-      this.file = await this.openFile(generation, async db => {
-        const version = await schemaVersion(db);
-        if (version > SCHEMA_VERSION) throw new NewerSchema();
-        if (version === 0 && previous) throw new UnfinishedReplacement();
-        if (version < SCHEMA_VERSION) await db.transaction().execute(tx => migrate(tx, version));
-        // The version lives in the header. Only a real query makes SQLite read the schema.
-        await db.selectFrom('settings').selectAll().execute();
-      });
-      return newest ? 'opened' : 'created';
-    } catch (error) {
-      if (error instanceof NewerSchema) return 'newer';
-      this.isDamaged = showsDamage(error);
-      if (this.isDamaged) return 'damaged';
-      if (!(error instanceof UnfinishedReplacement)) throw error;
+    const [generation = FIRST_GENERATION, previous] = await listGenerations(this.databases);
+    const opening = await this.openGeneration(generation);
+    if (opening === 'empty' && previous) {
+      // A replacement that never committed.
       await this.databases.remove(fileNameOf(generation));
       return this.open();
     }
+    // With no file before it, an empty one had committed, and has lost its content since.
+    const result = opening === 'empty' ? 'damaged' : opening;
+    this.isDamaged = result === 'damaged';
+    return result;
   }
 
   async close(): Promise<void> {
@@ -66,28 +61,28 @@ export class Storage {
     await file?.close();
   }
 
+  /** Holds back all other queries, so that those which `work` makes through `db` see one state. */
+  read<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+    return this.db.connection().execute(work);
+  }
+
   /** Runs `work` in one transaction. It must query through `tx` only, or it waits on itself. */
   async write<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    // Written to a file on its way out, this would succeed and then be lost.
+    if (this.replacing) await this.replacing;
     const result = await this.db.transaction().execute(work);
     this.changed.emit();
     return result;
   }
 
-  /** Switches to a new database holding only what `fill` writes. Until then nothing changes. */
+  /**
+   * Switches to a new database holding only what `fill` writes. Until then nothing changes: `db` is
+   * still the old one, and writes wait.
+   */
   async replace(fill: (tx: Db) => Promise<void>): Promise<void> {
-    const [newest = 0] = await listGenerations(this.databases);
-    const replacement = await this.openFile(newest + 1, db =>
-      db.transaction().execute(async tx => {
-        await migrate(tx, 0);
-        await fill(tx);
-      }),
-    );
-    const replaced = this.file;
-    this.file = replacement;
-    this.isDamaged = false;
-    this.changed.emit();
-    // The replacement has committed, so trouble with the old file must not read as its failure.
-    await replaced?.close().catch(() => {});
+    const switching = this.switchToNewFile(fill).finally(() => (this.replacing = undefined));
+    this.replacing = Promise.allSettled([switching]);
+    await switching;
   }
 
   async removeReplacedFiles(): Promise<void> {
@@ -97,11 +92,57 @@ export class Storage {
     }
   }
 
-  private openFile(generation: number, prepare: (db: Db) => Promise<void>) {
-    const onDamage = () => {
+  private async openGeneration(generation: number): Promise<Opening | 'empty'> {
+    let file: DatabaseFile | undefined;
+    try {
+      file = await this.openFile(generation);
+      const version = await schemaVersion(file.db);
+      if (version > this.migrations.length) return 'newer';
+      if (version === 0 && generation > FIRST_GENERATION) return 'empty';
+      if (version < this.migrations.length) await migrate(file.db, this.migrations);
+      // The version lives in the header. This reads the schema, and what no screen can do without.
+      await sql`select json(value) from settings`.execute(file.db);
+      this.file = file;
+      return version === 0 ? 'created' : 'opened';
+    } catch (error) {
+      if (showsDamage(error)) return 'damaged';
+      throw error;
+    } finally {
+      if (file !== this.file) await file?.close();
+    }
+  }
+
+  private async switchToNewFile(fill: (tx: Db) => Promise<void>): Promise<void> {
+    const [newest = 0] = await listGenerations(this.databases);
+    const replacement = await this.openFile(newest + 1);
+    try {
+      await replacement.db.transaction().execute(async tx => {
+        await applyMigrations(tx, this.migrations);
+        await fill(tx);
+      });
+    } catch (error) {
+      // If this fails too, the next launch removes the file.
+      await this.discard(replacement).catch(() => {});
+      throw error;
+    }
+    const replaced = this.file;
+    this.file = replacement;
+    this.isDamaged = false;
+    this.changed.emit();
+    // The replacement has committed, so trouble with the old file must not read as its failure.
+    await replaced?.close().catch(() => {});
+  }
+
+  private async discard(file: DatabaseFile): Promise<void> {
+    await file.close();
+    await this.databases.remove(fileNameOf(file.generation));
+  }
+
+  private openFile(generation: number): Promise<DatabaseFile> {
+    return openFile(this.databases, generation, () => {
+      if (generation !== this.file?.generation) return;
       this.isDamaged = true;
       this.damageFound.emit();
-    };
-    return openFile(this.databases, generation, onDamage, prepare);
+    });
   }
 }
