@@ -19,7 +19,10 @@ export function changeData<Result>(
 ): Promise<Result> {
   return storage.write(async tx => {
     const settings = await currentSettings(tx, device);
-    if (!settings.changedSince) await writeSettings(tx, { changedSince: currentDay(device) });
+    await writeSettings(tx, {
+      changedSince: settings.changedSince ?? currentDay(device),
+      changeCount: settings.changeCount + 1,
+    });
     return work(tx, settings);
   });
 }

@@ -2,15 +2,33 @@ import { listDrafts } from '../db/drafts';
 import { listPhotoIds } from '../db/photos';
 import { keysOf } from '../domain/collections';
 import { PHOTO_COPIES, PHOTO_FOLDER, photoIdOfFile, photoPath } from '../domain/photo';
+import type { CachePath, FilePath } from '../ports/files';
 import type { Context } from './context';
 
-// Cleaning up follows a change that has already succeeded, so nothing here throws. Whatever cannot
-// be removed now is tried again at the next launch.
+// Cleaning up follows work whose outcome is already settled, so it never throws. Whatever cannot be
+// removed now is tried again at the next launch.
+
+/** For files and folders that nothing needs any more. */
+export async function discardFiles({ files }: Context, paths: FilePath[]): Promise<void> {
+  for (const path of paths) await files.remove(path).catch(() => {});
+}
 
 /** For photos whose rows are gone, or were never written. */
-export async function removePhotoFiles({ files }: Context, photoIds: string[]): Promise<void> {
-  for (const id of photoIds) {
-    await Promise.allSettled(keysOf(PHOTO_COPIES).map(copy => files.remove(photoPath(id, copy))));
+export function removePhotoFiles(context: Context, photoIds: string[]): Promise<void> {
+  const paths = photoIds.flatMap(id => keysOf(PHOTO_COPIES).map(copy => photoPath(id, copy)));
+  return discardFiles(context, paths);
+}
+
+/** Lends `work` a folder of its own, and removes it afterward. */
+export async function withWorkFolder<Result>(
+  context: Context,
+  work: (folder: CachePath) => Promise<Result>,
+): Promise<Result> {
+  const folder = `cache/work/${context.device.newId()}` as const;
+  try {
+    return await work(folder);
+  } finally {
+    await discardFiles(context, [folder]);
   }
 }
 

@@ -19,6 +19,10 @@ export function partOf(job: Job, from: number, to: number): Job {
   return { ...job, onProgress: progressBetween(job.onProgress, from, to) };
 }
 
+export function throwIfCancelled({ signal }: Pick<Job, 'signal'>): void {
+  if (signal?.aborted) throw new Error('Cancelled.');
+}
+
 const LONGEST_STRETCH_MS = 40;
 
 /**
@@ -32,23 +36,33 @@ export function pacer({ signal }: Pick<Job, 'signal'>): () => Promise<void> {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       stretchStart = performance.now();
     }
-    if (signal?.aborted) throw new Error('Cancelled.');
+    throwIfCancelled({ signal });
   };
+}
+
+/** A loop that reports its progress, can be cancelled and leaves the screen responsive. */
+export async function forEachStep<Step>(
+  steps: readonly Step[],
+  job: Job,
+  take: (step: Step) => Promise<void> | void,
+): Promise<void> {
+  const pace = pacer(job);
+  for (const [index, step] of steps.entries()) {
+    await take(step);
+    job.onProgress((index + 1) / steps.length);
+    await pace();
+  }
 }
 
 const ITEMS_PER_STEP = 100;
 
-/** A loop that reports its progress, can be cancelled and leaves the screen responsive. */
-export async function forEachPaced<Item>(
+/** `forEachStep` for items that are each too quick to be a step. */
+export function forEachPaced<Item>(
   items: readonly Item[],
   job: Job,
   visit: (item: Item) => void,
 ): Promise<void> {
-  const pace = pacer(job);
-  const steps = chunks(items, ITEMS_PER_STEP);
-  for (const [index, step] of steps.entries()) {
+  return forEachStep(chunks(items, ITEMS_PER_STEP), job, step => {
     for (const item of step) visit(item);
-    job.onProgress((index + 1) / steps.length);
-    await pace();
-  }
+  });
 }

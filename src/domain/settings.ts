@@ -21,6 +21,8 @@ export interface Settings extends Preferences {
   lastBackupAt: Timestamp | null;
   /** The day of the oldest change that is in no backup. */
   changedSince: Day | null;
+  /** Rises with every change. It tells whether a backup that was built earlier is still whole. */
+  changeCount: number;
   backupNudgeDismissedOn: Day | null;
 }
 
@@ -35,8 +37,13 @@ export function defaultSettings(locale: Locale): Settings {
     unusedAppCardDismissed: false,
     lastBackupAt: null,
     changedSince: null,
+    changeCount: 0,
     backupNudgeDismissedOn: null,
   };
+}
+
+export function preferencesOf({ notifyHour, currency, dateFormat }: Settings): Preferences {
+  return { notifyHour, currency, dateFormat };
 }
 
 /** What belongs to this phone, and so outlives a restore and "Delete all data". */

@@ -1,13 +1,41 @@
 import Database from 'lucide-react-native/icons/database';
+import { deleteAllData } from '../../actions/allData';
 import { explainFault } from '../../domain/errors';
 import type { DatabaseProblem } from '../../stores/Session';
 import { useSession } from '../../stores/useSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useSheets } from '../../ui/sheets/useSheets';
+import { JobProgress } from '../backup/JobProgress';
+import { useRestore } from '../backup/useRestore';
+import { useAction } from '../shared/useAction';
+
+function WaysOutOfDamage({ restart }: { restart: () => void }) {
+  const { context } = useSession();
+  const sheets = useSheets();
+  const restore = useRestore(restart);
+  const startOver = useAction('Not deleted', async () => {
+    const message =
+      'This removes the damaged database and every photo, and the app starts empty. It cannot be undone.';
+    if (!(await sheets.confirmDelete('all data', message))) return;
+    await deleteAllData(context);
+    restart();
+  });
+
+  if (restore.busy) return <JobProgress {...restore} />;
+  return (
+    <>
+      <Button label="Restore from a file" onPress={restore.run} />
+      <Button label="Try again" variant="secondary" onPress={restart} />
+      <Button label="Start over" variant="plain" busy={startOver.busy} onPress={startOver.run} />
+    </>
+  );
+}
 
 export function DatabaseProblemScreen({ problem, error }: DatabaseProblem) {
   const session = useSession();
+  const restart = () => void session.start();
   const texts = {
     newer: {
       title: 'Update the app',
@@ -24,7 +52,11 @@ export function DatabaseProblemScreen({ problem, error }: DatabaseProblem) {
   return (
     <Screen>
       <EmptyState icon={Database} tone="danger" {...texts[problem]}>
-        <Button label="Try again" variant="secondary" onPress={() => void session.start()} />
+        {problem === 'damaged' ? (
+          <WaysOutOfDamage restart={restart} />
+        ) : (
+          <Button label="Try again" variant="secondary" onPress={restart} />
+        )}
       </EmptyState>
     </Screen>
   );

@@ -1,25 +1,21 @@
 import { deleteAllData } from '../../actions/allData';
-import { listPhotoIds } from '../../db/photos';
-import { countRecords } from '../../db/records';
-import { describeHoldings } from '../../domain/records';
-import { counted } from '../../domain/text';
+import { takeInventory } from '../../db/inventory';
+import { describeInventory } from '../../domain/inventory';
 import { useSession } from '../../stores/useSession';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useStackNavigation } from '../navigation/routes';
 import { useAction } from '../shared/useAction';
 
 export function useDeleteAllData() {
-  const { context, platform, properties } = useSession();
+  const { context, platform } = useSession();
   const navigation = useStackNavigation();
   const sheets = useSheets();
 
   return useAction('Not deleted', async () => {
-    const { db } = context.storage;
-    const holdings = describeHoldings(await countRecords(db, {}), (await listPhotoIds(db)).length);
-    const places = counted(properties.all.length, 'property', 'properties');
+    const everything = describeInventory(await takeInventory(context.storage.db));
     const answer = await sheets.ask({
       title: 'Delete all data?',
-      message: `This removes ${places} with ${holdings}, and every reminder. Without a backup it cannot be undone. Premium is kept.`,
+      message: `This removes ${everything}, and every reminder. Without a backup it cannot be undone. Premium is kept.`,
       answers: [
         { label: 'Back up first', value: 'backUp', variant: 'secondary' },
         { label: 'Delete all data', value: 'delete', variant: 'destructive' },

@@ -1,0 +1,49 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import { useState } from 'react';
+import { noteBackupSent, type Backup } from '../../actions/backup';
+import { totalOf } from '../../domain/records';
+import { formatCount } from '../../domain/text';
+import { useSession } from '../../stores/useSession';
+import { RowGroup } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { ShareButtons } from '../shared/ShareButtons';
+import { BackupHeading } from './BackupHeading';
+import { MissingPhotosBanner } from './MissingPhotosBanner';
+
+const formatSize = (bytes: number) =>
+  bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} KB` : `${formatCount(Math.round(bytes / 1e6))} MB`;
+
+const UNSENT = {
+  icon: FileArchive,
+  title: 'Ready to save',
+  message: 'Now save or share the file to somewhere off this phone, such as a computer.',
+};
+const SENT = {
+  icon: CircleCheck,
+  title: 'Backup sent',
+  message: 'Check that the file has arrived, and keep it somewhere off this phone.',
+};
+
+export function ReadyBackup({ backup }: { backup: Backup }) {
+  const { context } = useSession();
+  const [isSent, setIsSent] = useState(false);
+  const { summary } = backup;
+  const onSent = async () => {
+    setIsSent(true);
+    await noteBackupSent(context, backup);
+  };
+  return (
+    <Screen footer={<ShareButtons file={backup.file} onSent={onSent} />}>
+      <BackupHeading {...(isSent ? SENT : UNSENT)} />
+      <MissingPhotosBanner count={summary.missingPhotos} />
+      <RowGroup>
+        <Row label="Properties" value={formatCount(summary.properties)} />
+        <Row label="Records" value={formatCount(totalOf(summary.records))} />
+        <Row label="Photos" value={formatCount(summary.photos)} />
+        <Row label="File size" value={formatSize(backup.bytes)} />
+      </RowGroup>
+    </Screen>
+  );
+}
