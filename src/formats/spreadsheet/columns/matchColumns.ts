@@ -1,0 +1,94 @@
+import { groupBy, maxBy } from '../../../domain/collections';
+import { withType, type TableChoices } from '../../../domain/importing/choices';
+import { FIELDS, type Field, type ImportedType } from '../../../domain/importing/fields';
+import { textOf } from '../sheet';
+import { resemblesDate } from '../values/dates';
+import { hasValue } from '../values/text';
+import { readEvidence, readRecordType, readStatus, readYesOrNo } from '../values/words';
+import type { Table } from './findTables';
+import { readHeader, type Header } from './headers';
+
+interface Candidate extends Header {
+  values: string[];
+}
+
+const SAMPLE_ROWS = 500;
+const APARTMENT =
+  /^\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|unit|suite|upper|lower|(up|down)stairs)/iu;
+const STREET_ADDRESS = /^\d+ \p{L}/u;
+const WITH_MEASURE = /\d ?(fl|oz|ounce|gal|lb|pound|qt|pt|ml|l\b|g\b|kg|tube|can|trap|station)/i;
+const SIGHTING_WORDS = /sighting|seen|spotted|observed/i;
+
+/** Names so general that the cells must bear them out: "Paid" may hold Yes, and "Type", Spray. */
+const EXPECTED: Partial<Record<Field, (value: string, header: Header) => boolean>> = {
+  date: (value, { rank }) => rank === 0 || resemblesDate(value),
+  cost: (value, { rank }) => rank === 0 || /^\D*\d[\d\s.,'’]*\D*$/.test(value),
+  nextDue: resemblesDate,
+  type: value => readRecordType(value).ok,
+  status: value => readStatus(value).ok,
+  planned: value => readYesOrNo(value).ok,
+  evidence: value => readEvidence(value).ok,
+};
+
+/** Settles names with two meanings by the cells and by the other columns. */
+function meaningOf(column: Candidate, index: number, all: Candidate[]): Field | undefined {
+  const { key, field, values } = column;
+  const hasOther = (other: Field) => all.some(each => each.field === other && each.key !== key);
+  const mostly = (test: (value: string) => boolean) =>
+    values.filter(test).length * 2 >= Math.max(1, values.length);
+
+  if (field === 'unit' && all[index - 1]?.field !== 'quantity') {
+    const hasAmounts = hasOther('quantity') || all.some(each => /^(amount|amt)$/.test(each.key));
+    const isMeasure = hasAmounts || mostly(value => WITH_MEASURE.test(`1 ${value}`));
+    return isMeasure && !mostly(value => APARTMENT.test(value)) ? 'unit' : 'apartment';
+  }
+  if ((key === 'amount' || key === 'amt') && !hasOther('quantity')) {
+    const hasPrice = all.some(each => each.field === 'cost' && each.rank < column.rank);
+    const hasUnit = all[index + 1]?.field === 'unit' || mostly(value => WITH_MEASURE.test(value));
+    if (hasPrice || hasUnit) return 'quantity';
+  }
+  if (['location', 'place', 'where'].includes(key) && !hasOther('property')) {
+    if (hasOther('room') || mostly(value => STREET_ADDRESS.test(value))) return 'property';
+  }
+  const fits = field && EXPECTED[field];
+  return fits && values.length > 0 && !mostly(value => fits(value, column)) ? undefined : field;
+}
+
+/** Of columns that mean the same field, the best named one and those that can stand beside it. */
+function winners(field: Field, rivals: Candidate[]): Candidate[] {
+  if (field === 'notes') return rivals;
+  const filled = rivals.filter(rival => rival.values.length > 0);
+  const best = maxBy(filled.length > 0 ? filled : rivals, rival => -rival.rank);
+  return rivals.filter(rival => (FIELDS[field].repeats ? rival.key === best?.key : rival === best));
+}
+
+function likelyType(fields: (Field | null)[], names: string[]): ImportedType {
+  // A quantity may as well be a count of pests.
+  const telling = fields.flatMap(field =>
+    field && field !== 'quantity' ? FIELDS[field].only : [],
+  );
+  if (telling.includes('treatment')) return 'treatment';
+  const isSighting = fields.includes('count') || fields.includes('evidence');
+  return isSighting || SIGHTING_WORDS.test(names.join()) ? 'sighting' : 'treatment';
+}
+
+/** The app's first reading of a table, for the user to correct. */
+export function matchColumns(table: Table, fileName: string): TableChoices {
+  const sample = table.rows.slice(0, SAMPLE_ROWS);
+  const candidates = table.columns
+    .map(({ name, index }) => ({
+      ...readHeader(name),
+      values: sample.flatMap(({ cells }) =>
+        hasValue(cells[index]) ? textOf(cells[index]).trim() : [],
+      ),
+    }))
+    .map((column, index, all): Candidate => ({ ...column, field: meaningOf(column, index, all) }));
+  const matched = [...groupBy(candidates, column => column.field)].flatMap(([field, rivals]) =>
+    field ? winners(field, rivals) : [],
+  );
+  const fields = candidates.map(column => (matched.includes(column) && column.field) || null);
+  const titles = table.above.flatMap(row => row.cells.map(textOf));
+  const names = [table.name, fileName, ...titles, ...table.columns.map(column => column.name)];
+  const type = likelyType(fields, names);
+  return withType({ included: true, type, fields, given: {}, fillsDown: false }, type);
+}

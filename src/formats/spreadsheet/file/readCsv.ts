@@ -1,0 +1,87 @@
+import Papa from 'papaparse';
+import { pacer, type Job } from '../../../domain/progress';
+import { IMPORT_LIMITS } from '../limits';
+import { isFilled, overLimit, type Row, type Sheet } from '../sheet';
+import { findDialect } from './dialect';
+
+const STRAY_QUOTE =
+  'A quotation mark (") opens a cell and does not close it. Remove it, or add its partner.';
+const NOT_UTF8 =
+  'A character cannot be read, because the file’s text encoding is not UTF-8. Save the file as “CSV UTF-8” or as .xlsx.';
+
+// papaparse takes quadratic time over quoted text, so it gets a few lines at a time.
+const STRETCH = 4096;
+
+interface RawRow {
+  cells: string[];
+  /** The text that it was read from, with its line end. */
+  source: string;
+  quotes: 'paired' | 'open' | 'stray';
+}
+
+/** Two stray quotation marks can pair up, and make one cell of all the rows between them. */
+function swallowsRows({ cells, source }: Omit<RawRow, 'quotes'>, separator: string): boolean {
+  const lines = source.trim().split(/\n+/);
+  const isWholeRow = (line: string) =>
+    line.split(separator).length >= cells.length && /\d[-/.]\d+[-/.]\d/.test(line);
+  return lines.length > 1 && lines.every(isWholeRow);
+}
+
+/** Stops after the first row whose quotation marks do not pair. */
+function parseStretch(text: string, separator: string): RawRow[] {
+  const rows: RawRow[] = [];
+  let start = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    step({ data: cells, errors, meta }, parser) {
+      const source = text.slice(start, meta.cursor);
+      start = meta.cursor;
+      const isStray =
+        errors.some(error => error.code === 'InvalidQuotes') ||
+        swallowsRows({ cells, source }, separator);
+      const quotes = isStray ? 'stray' : errors.length > 0 ? 'open' : 'paired';
+      rows.push({ cells, source, quotes });
+      if (quotes !== 'paired') parser.abort();
+    },
+  });
+  return rows;
+}
+
+export async function readCsv(fileText: string, job: Job): Promise<Sheet> {
+  const { text, separator } = findDialect(fileText);
+  const endOfLine = (from: number) => text.indexOf('\n', from) + 1 || text.length;
+  const pace = pacer(job);
+  const rows: Row[] = [];
+  let offset = 0;
+  let line = 1;
+  let stretch = STRETCH;
+
+  const take = (cells: string[], source: string, fault?: string) => {
+    if (cells.some(isFilled)) {
+      rows.push({ line, cells, fault: source.includes('\ufffd') ? NOT_UTF8 : fault });
+    }
+    offset += source.length;
+    line += source.split('\n').length - 1;
+    stretch = STRETCH;
+  };
+
+  while (offset < text.length) {
+    const end = endOfLine(offset + stretch);
+    for (const { cells, source, quotes } of parseStretch(text.slice(offset, end), separator)) {
+      if (quotes === 'paired') {
+        take(cells, source);
+      } else if (quotes === 'open' && end < text.length) {
+        stretch *= 2;
+      } else {
+        // Only this line is given up, so that it takes no others with it.
+        const firstLine = text.slice(offset, endOfLine(offset));
+        take(firstLine.split(separator), firstLine, STRAY_QUOTE);
+      }
+    }
+    if (rows.length > IMPORT_LIMITS.rows) throw overLimit('rows');
+    job.onProgress(offset / text.length);
+    await pace();
+  }
+  return { name: '', separator, rows };
+}
