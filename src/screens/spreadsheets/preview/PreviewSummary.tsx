@@ -1,0 +1,26 @@
+import { observer } from 'mobx-react-lite';
+import type { ImportPreview } from '../../../actions/importSpreadsheet';
+import { describePlan } from '../../../domain/importing/describePlan';
+import { useSession } from '../../../stores/useSession';
+import { Card } from '../../../ui/Card';
+import { Stack } from '../../../ui/layout';
+import { Hint, Text } from '../../../ui/Text';
+
+/** The figures that a person can check against their own spreadsheet. */
+export const PreviewSummary = observer(function PreviewSummary({
+  preview,
+}: {
+  preview: ImportPreview;
+}) {
+  const { headline, details } = describePlan(preview, useSession().settings.format);
+  return (
+    <Card>
+      <Stack gap="xs">
+        <Text variant="strong">{headline}</Text>
+        {details.map(detail => (
+          <Hint key={detail}>{detail}</Hint>
+        ))}
+      </Stack>
+    </Card>
+  );
+});
