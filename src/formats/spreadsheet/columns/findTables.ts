@@ -5,7 +5,7 @@ import type { Row, Sheet } from '../sheet';
 import { resemblesDate } from '../values/dates';
 import { hasValue } from '../values/text';
 import { wordKey } from '../values/words';
-import { countKnownHeaders } from './headers';
+import { countKnownHeaders, readHeader } from './headers';
 
 export interface Column {
   /** Its place in a row's cells. */
@@ -27,8 +27,7 @@ export interface Table extends Sheet {
 }
 
 const ROWS_TO_FIND_HEADER_IN = 50;
-// Further down, it takes more to tell a header from a row.
-const KNOWN_NAMES_NEEDED = { first: 2, later: 3 };
+
 
 export const hasDate = (row: Row) => row.cells.some(resemblesDate);
 
@@ -43,14 +42,17 @@ export function isSameHeader(row: Row, header: Row | undefined): boolean {
   return header !== undefined && spell(row) === spell(header);
 }
 
+const width = (row: Row) => row.cells.filter(isFilled).length;
+
+const isPlainlyHeader = (row: Row) => !hasDate(row) && knownNames(row) >= Math.max(3, width(row) / 2) && row.cells.some(cell => readHeader(textOf(cell)).field === 'date');
+
 /** Where no names are known, it is the fullest row above the first record, if there is one. */
 function findHeader(rows: Row[]): Row | undefined {
-  const width = (row: Row) => row.cells.filter(isFilled).length;
   const top = rows.slice(0, ROWS_TO_FIND_HEADER_IN);
   const named =
-    top.find(row => knownNames(row) >= Math.max(KNOWN_NAMES_NEEDED.later, width(row) / 2)) ??
+    top.find(isPlainlyHeader) ??
     maxBy(top, knownNames);
-  if (named && knownNames(named) >= KNOWN_NAMES_NEEDED.first) {
+  if (named && knownNames(named) > 1) {
     // A row of group names, such as When, Where and Product, may sit just above the real ones.
     return maxBy(top.slice(top.indexOf(named)).slice(0, 2), knownNames);
   }
@@ -93,7 +95,7 @@ export function findTables(sheet: Sheet): Table[] {
   let current = { header, above: sheet.rows.slice(0, start), rows: [] as Row[] };
   const parts = [current];
   for (const row of sheet.rows.slice(header ? start + 1 : 0)) {
-    if (knownNames(row) >= KNOWN_NAMES_NEEDED.later && !isSameHeader(row, current.header)) {
+    if (isPlainlyHeader(row) && !isSameHeader(row, current.header)) {
       current = { header: row, above: [], rows: [] };
       parts.push(current);
     } else {

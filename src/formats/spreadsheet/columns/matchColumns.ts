@@ -6,23 +6,22 @@ import { resemblesDate } from '../values/dates';
 import { hasValue } from '../values/text';
 import { readEvidence, readRecordType, readStatus, readYesOrNo } from '../values/words';
 import type { Table } from './findTables';
+import { guessFields, mostly, resemblesAmount, type Sample } from './guessFields';
 import { readHeader, type Header } from './headers';
 
-interface Candidate extends Header {
-  values: string[];
-}
+type Candidate = Header & Sample;
 
 const SAMPLE_ROWS = 500;
 const APARTMENT =
   /^\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|unit|suite|upper|lower|(up|down)stairs)/iu;
 const STREET_ADDRESS = /^\d+ \p{L}/u;
-const WITH_MEASURE = /\d ?(fl|oz|ounce|gal|lb|pound|qt|pt|ml|l\b|g\b|kg|tube|can|trap|station)/i;
+const MEASURE = /(^|\d ?)(fl|oz|ounce|gal|lb|pound|qt|pt|ml|l\b|g\b|kg|tube|can|trap|station)/i;
 const SIGHTING_WORDS = /sighting|seen|spotted|observed/i;
 
 /** Names so general that the cells must bear them out: "Paid" may hold Yes, and "Type", Spray. */
 const EXPECTED: Partial<Record<Field, (value: string, header: Header) => boolean>> = {
   date: (value, { rank }) => rank === 0 || resemblesDate(value),
-  cost: (value, { rank }) => rank === 0 || /^\D*\d[\d\s.,'’]*\D*$/.test(value),
+  cost: (value, { rank }) => rank === 0 || resemblesAmount(value),
   nextDue: resemblesDate,
   type: value => readRecordType(value).ok,
   status: value => readStatus(value).ok,
@@ -34,24 +33,23 @@ const EXPECTED: Partial<Record<Field, (value: string, header: Header) => boolean
 function meaningOf(column: Candidate, index: number, all: Candidate[]): Field | undefined {
   const { key, field, values } = column;
   const hasOther = (other: Field) => all.some(each => each.field === other && each.key !== key);
-  const mostly = (test: (value: string) => boolean) =>
-    values.filter(test).length * 2 >= Math.max(1, values.length);
+  const holds = (pattern: RegExp) => mostly(column, value => pattern.test(value));
 
   if (field === 'unit' && all[index - 1]?.field !== 'quantity') {
     const hasAmounts = hasOther('quantity') || all.some(each => /^(amount|amt)$/.test(each.key));
-    const isMeasure = hasAmounts || mostly(value => WITH_MEASURE.test(`1 ${value}`));
-    return isMeasure && !mostly(value => APARTMENT.test(value)) ? 'unit' : 'apartment';
+    const isMeasure = hasAmounts || holds(MEASURE);
+    return isMeasure && !holds(APARTMENT) ? 'unit' : 'apartment';
   }
   if ((key === 'amount' || key === 'amt') && !hasOther('quantity')) {
     const hasPrice = all.some(each => each.field === 'cost' && each.rank < column.rank);
-    const hasUnit = all[index + 1]?.field === 'unit' || mostly(value => WITH_MEASURE.test(value));
+    const hasUnit = all[index + 1]?.field === 'unit' || holds(MEASURE);
     if (hasPrice || hasUnit) return 'quantity';
   }
   if (['location', 'place', 'where'].includes(key) && !hasOther('property')) {
-    if (hasOther('room') || mostly(value => STREET_ADDRESS.test(value))) return 'property';
+    if (hasOther('room') || holds(STREET_ADDRESS)) return 'property';
   }
   const fits = field && EXPECTED[field];
-  return fits && values.length > 0 && !mostly(value => fits(value, column)) ? undefined : field;
+  return fits && values.length > 0 && !mostly(column, value => fits(value, column)) ? undefined : field;
 }
 
 /** Of columns that mean the same field, the best named one and those that can stand beside it. */
@@ -77,7 +75,7 @@ export function matchColumns(table: Table, fileName: string): TableChoices {
   const sample = table.rows.slice(0, SAMPLE_ROWS);
   const candidates = table.columns
     .map(({ name, index }) => ({
-      ...readHeader(name),
+      name, ...readHeader(name),
       values: sample.flatMap(({ cells }) =>
         hasValue(cells[index]) ? textOf(cells[index]).trim() : [],
       ),
@@ -86,7 +84,8 @@ export function matchColumns(table: Table, fileName: string): TableChoices {
   const matched = [...groupBy(candidates, column => column.field)].flatMap(([field, rivals]) =>
     field ? winners(field, rivals) : [],
   );
-  const fields = candidates.map(column => (matched.includes(column) && column.field) || null);
+  const named = candidates.map(column => (matched.includes(column) && column.field) || null);
+const fields = guessFields(candidates, named);
   const titles = table.above.flatMap(row => row.cells.map(textOf));
   const names = [table.name, fileName, ...titles, ...table.columns.map(column => column.name)];
   const type = likelyType(fields, names);

@@ -34,7 +34,9 @@ export interface Value {
   source: Source;
 }
 
+/** A refusal that has been reported already, as a question. */
 const UNANSWERED = refused('');
+const NONE = /^(none|nil|null)$/i;
 
 /** Reads the cells of one row, and keeps account of every one that does not become a field. */
 export class RowReader {
@@ -79,7 +81,7 @@ export class RowReader {
   /** For a value that may go to the notes if it cannot be read. */
   optional<Result>(value: Value | undefined, read: (value: Value) => Parsed<Result>) {
     const result = value && read(value);
-    if (!value || !result) return undefined;
+    if (!value || !result || NONE.test(value.text)) return undefined;
     const isUnread = !result.ok && result !== UNANSWERED;
     this.hasUnread ||= isUnread;
     if (!isUnread || !this.context.keepsUnreadInNotes) return this.essential(value, () => result);

@@ -109,7 +109,7 @@ export function readRecord(
   const dateValue = reader.value('date');
   const required = { date: dateValue, property: propertyName, room: roomNames[0], pest: pestType };
   const missing = keysOf(required).filter(field => !required[field]);
-  if (missing.length > 0) reader.problems.push(`It has no ${missing.join(' and no ')}.`);
+  if (missing.length > 0) reader.problems.push(`It has no ${missing.join(', no ')}.`);
 
   const date = reader.essential(dateValue, value => readDayOf(reader, value));
   const standing = type === 'treatment' && readStanding(reader);
