@@ -12,7 +12,10 @@ const untransformedPackages = [
   '@shopify/flash-list',
   'burnt',
   'lucide-react-native',
+  'mobx',
+  'nanoid',
   'nitro-core',
+  'standard-navigation',
 ];
 
 const shared = {

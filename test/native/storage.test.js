@@ -1,14 +1,17 @@
 import path from 'node:path';
+import { Storage } from '../../src/db/storage';
 import { archive } from '../../src/native/archive';
 import { databases } from '../../src/native/databases';
 import { files } from '../../src/native/files';
-import { Storage } from '../../src/db/storage';
+import { fonts } from '../../src/native/fonts';
 import { archiveSuite } from '../ports/archive';
 import { databasesSuite } from '../ports/databases';
 import { filesSuite } from '../ports/files';
+import { fontsSuite } from '../ports/fonts';
 import { allFiles, folders, iosTest, phone, putFile } from './fakes/phone';
 
 filesSuite(() => files);
+fontsSuite(() => fonts);
 databasesSuite(() => databases);
 archiveSuite(() => ({ archive, files }));
 

@@ -9,8 +9,8 @@ import { erasePhone, resetPhone } from './phone';
 import { systemModules } from './system';
 import { RNZipArchive } from './zipArchive';
 
-globalThis.RN$Bridgeless = true;
-globalThis.RN$registerCallableModule = () => {};
+// Without this, react-native-get-random-values assumes a remote debugger and skips its module.
+globalThis.nativeCallSyncHook = () => {};
 globalThis.NitroModulesProxy = NitroModulesProxy;
 Object.assign(NativeModules, systemModules, {
   ImagePicker,

@@ -62,7 +62,13 @@ const constants = {
 };
 NativeModules.PlatformConstants.getConstants = () => constants;
 
-// React Native's preset replaces AppState with one that never reports anything.
+// React Native's preset leaves out the commands that draw Android's ripple.
+require('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate() {},
+  setPressed() {},
+};
+
+// The preset also replaces AppState with one that never reports anything.
 const appStateListeners = new Set();
 AppState.addEventListener = (_, listener) => {
   appStateListeners.add(listener);
