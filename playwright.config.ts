@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/node/chromium';
 
-const port = Number(process.env.E2E_PORT ?? 5199);
+const port = Number(process.env.E2E_PORT ?? 5198);
+const devPort = port + 1;
+const TOUR = 'everyScreen.spec.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +13,6 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: `http://localhost:${port}`,
     launchOptions: { executablePath: findChromium() },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
@@ -19,5 +20,14 @@ export default defineConfig({
     timezoneId: 'America/New_York',
     screenshot: 'only-on-failure',
   },
-  webServer: { command: `npm run dev -- --mode test --port ${port}`, port },
+  // The tour of every screen runs on the dev server, where React's warnings show. The other tests
+  // run on a build of the same entry, which loads several times faster.
+  projects: [
+    { name: 'dev', testMatch: TOUR, use: { baseURL: `http://localhost:${devPort}` } },
+    { name: 'built', testIgnore: TOUR, use: { baseURL: `http://localhost:${port}` } },
+  ],
+  webServer: [
+    { command: `npm run dev -- --mode test --port ${devPort}`, port: devPort },
+    { command: `npx vite build && npx vite preview --port ${port}`, port, timeout: 300_000 },
+  ],
 });

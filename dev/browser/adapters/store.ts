@@ -2,7 +2,7 @@ import { PREMIUM_PRODUCT_ID } from '../../../src/domain/freeTier';
 import type { PurchaseResult, PurchaseService } from '../../../src/ports/purchaseService';
 import { controls } from '../controls';
 
-const PAST_THE_TIMEOUT_MS = 25_000;
+const PAST_THE_TIMEOUT_MS = 30_000;
 
 /** Puts the dev panel's choice of answer in front of `store`. */
 export function controlledStore(store: PurchaseService): PurchaseService {

@@ -1,0 +1,46 @@
+import { expect, test } from './support/fixtures';
+
+test('a crash in one screen shows a way back', async ({ app, page }) => {
+  app.expectedErrors = /Broken for this test/;
+  await app.startWithSample();
+  await page.evaluate(() => {
+    window.dev.platform.files.imageUri = () => {
+      throw new Error('Broken for this test');
+    };
+  });
+  await app.tap(/Ants.*overdue/);
+  await expect(app.text('Something went wrong')).toBeVisible();
+  await app.tap('Go back');
+  await expect(app.button('Overdue: 1')).toBeVisible();
+});
+
+test('a second tab says that the app is already open, and opens once it is not', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.startWithSample();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText(/open in another tab/)).toBeVisible();
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByRole('button', { name: 'Overdue: 1' })).toBeVisible();
+});
+
+test('the Dashboard warns of paused apps and of old changes in no backup, until dismissed', async ({
+  app,
+  page,
+}) => {
+  await app.startWithSample();
+  await expect(app.button('Dismiss')).toBeHidden();
+  await app.setControls({ pausesUnusedApps: true, today: '2027-04-27' });
+  await page.reload();
+  await expect(app.text(/Android pauses apps/)).toBeVisible();
+  await expect(app.text(/are in no backup/)).toBeVisible();
+
+  for (const left of [1, 0]) {
+    await app.tap('Dismiss');
+    await expect(app.button('Dismiss')).toHaveCount(left);
+  }
+});
