@@ -56,6 +56,9 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ) strict`,
     `create index entryByDate on entry (propertyId, date)`,
     `create index entryByType on entry (propertyId, type, date)`,
+    `create index entryActivity on entry (type, date, planned, pestType)`,
+    `create index entrySpending on entry (propertyId, pestType, substr(date, 1, 4), currency, costCents)
+      where costCents is not null and planned = 0`,
     `create index entryByDueDate on entry (openDueDate, type, propertyId)
       where openDueDate is not null`,
     `create index entryByTypeAndDueDate on entry (type, openDueDate) where openDueDate is not null`,

@@ -1,3 +1,4 @@
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { chunks } from '../domain/collections';
 import type { Property } from '../domain/property';
 import { fold, joined, naturalSortKey } from '../domain/text';
@@ -16,8 +17,12 @@ const toRow = (property: Property) => ({
 });
 
 /** By name, with "Unit 2" before "Unit 10". */
-export function listProperties(db: Db): Promise<Property[]> {
-  return selectProperties(db).execute();
+export async function listProperties(db: Db): Promise<Property[]> {
+  // Launch waits for this, and one JSON value crosses from the driver far faster than 200 rows.
+  const { json } = await db
+    .selectNoFrom(jsonArrayFrom(selectProperties(db)).$castTo<string>().as('json'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(json) as Property[];
 }
 
 export function findProperty(db: Db, id: string): Promise<Property | undefined> {

@@ -1,6 +1,7 @@
 import { chunks } from '../domain/collections';
 import type { Day } from '../domain/day';
 import type { NamedRecord, RecordCounts, RecordType } from '../domain/records';
+import { fold } from '../domain/text';
 import { readRecords, type EntryQuery } from './recordRows';
 import { ROWS_PER_STATEMENT, type Db } from './schema';
 
@@ -81,12 +82,9 @@ export async function countRecords(db: Db, filter: RecordFilter): Promise<Record
 
 /** The pests that records name, at one property or at all, in alphabetical order. */
 export async function listPests(db: Db, propertyId?: string): Promise<string[]> {
-  const rows = await matching(db, { propertyId })
-    .select('pestType')
-    .distinct()
-    .orderBy('pestType')
-    .execute();
-  return rows.flatMap(row => row.pestType ?? []);
+  // An ORDER BY would make SQLite sort every record, not just the few names.
+  const rows = await matching(db, { propertyId }).select('pestType').distinct().execute();
+  return rows.flatMap(row => row.pestType ?? []).sort((a, b) => (fold(a) < fold(b) ? -1 : 1));
 }
 
 /** The records that `id` superseded. */

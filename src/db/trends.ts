@@ -9,7 +9,8 @@ export type TrendFilter = Pick<RecordFilter, 'propertyId' | 'pestType'>;
 export const MONTHS_PER_CHART = 12;
 
 /** A planned treatment has not happened and has cost nothing. */
-const done = (db: Db, filter: TrendFilter) => matching(db, filter).where('planned', '=', 0);
+const done = (db: Db, filter: TrendFilter) =>
+  matching(db, filter).where('planned', '=', sql.lit(0));
 
 const doneInMonthsFrom = (db: Db, filter: TrendFilter, firstMonth: Day) =>
   done(db, filter)
@@ -26,6 +27,7 @@ export interface MonthActivity {
 /** Includes the months in which nothing happened. */
 export async function activityByMonth(db: Db, filter: TrendFilter, firstMonth: Day) {
   const rows = await doneInMonthsFrom(db, filter, firstMonth)
+    .where('type', 'in', ['sighting', 'treatment'])
     .select(({ fn }) => [
       sql<Day>`substr(date, 1, 7) || '-01'`.as('month'),
       fn.countAll<number>().filterWhere('type', '=', 'sighting').as('sightings'),
@@ -53,8 +55,10 @@ export function sightingsByRoom(db: Db, filter: TrendFilter, firstMonth: Day) {
     .execute();
 }
 
+const YEAR = sql<string>`substr(date, 1, 4)`;
+
 const GROUPS = {
-  year: sql<string>`substr(date, 1, 4)`,
+  year: sql<string>`year`,
   property: sql<string>`propertyId`,
   pest: sql<string>`coalesce(pestType, '') collate nocase`,
 };
@@ -70,15 +74,24 @@ export function spendingBy(
   group: keyof typeof GROUPS,
   filter: TrendFilter & { year?: string },
 ): Promise<Spending[]> {
-  let query = done(db, filter).where('costCents', 'is not', null);
-  if (filter.year) {
-    query = query.where(eb => eb.between('date', `${filter.year}-01-01`, `${filter.year}-12-31`));
-  }
-  return query
+  let costs = done(db, filter).where('costCents', 'is not', null);
+  if (filter.year) costs = costs.where(YEAR, '=', filter.year);
+  // Subtotals come in the order of an index, which leaves far fewer rows to sort.
+  const subtotals = costs
+    .select(eb => [
+      'propertyId',
+      'pestType',
+      YEAR.as('year'),
+      'currency',
+      eb.fn.sum('costCents').as('subtotal'),
+    ])
+    .groupBy(['propertyId', 'pestType', 'year', 'currency']);
+  return db
+    .selectFrom(subtotals.as('subtotals'))
     .select(eb => [
       GROUPS[group].as('key'),
       eb.ref('currency').$notNull().as('currency'),
-      eb.fn.sum<number>('costCents').as('cents'),
+      eb.fn.sum<number>('subtotal').as('cents'),
     ])
     .groupBy(['key', 'currency'])
     .orderBy(group === 'year' ? 'key' : 'cents', 'desc')

@@ -12,7 +12,8 @@ export function useLiveQuery<Value>(query: Query<Value>, deps: DependencyList): 
   return valueOf(result);
 }
 
-const FIRST_PAGE = 20;
+/** A little more than a phone shows at once. */
+export const FIRST_PAGE = 12;
 
 /** A live list that loads only about as far as the user has scrolled. */
 export function usePagedQuery<Item>(
