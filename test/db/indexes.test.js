@@ -12,7 +12,8 @@ test('no everyday query or cascade reads a whole table of records', async () => 
   phone.services.databases.open = async name => {
     const connection = await open(name);
     const run = async (sql, params) => {
-      if (/^(select|update|delete)/.test(sql)) {
+      // An empty list is planned as a scan, which then never runs.
+      if (/^(select|update|delete)/.test(sql) && !sql.includes('in ()')) {
         const steps = await connection.run(`explain query plan ${sql}`, params);
         plans.push(...steps.map(({ detail }) => ({ detail, sql })));
       }
