@@ -13,7 +13,8 @@ const escaped = (text: string) => text.replace(/[&<>"]/g, mark => `&#${mark.char
 
 function cellXml(value: Value, address: string): string {
   if (value === null || value === '') return '';
-  const cell = (attributes: string, content: string) => `<c r="${address}"${attributes}>${content}</c>`;
+  const cell = (attributes: string, content: string) =>
+    `<c r="${address}"${attributes}>${content}</c>`;
   if (typeof value === 'number') return cell('', `<v>${value}</v>`);
   if (typeof value === 'string') {
     return cell(' t="inlineStr"', `<is><t xml:space="preserve">${escaped(value)}</t></is>`);
@@ -25,7 +26,9 @@ function cellXml(value: Value, address: string): string {
 
 function sheetXml(rows: Value[][]): string {
   const rowXml = (values: Value[], index: number) => {
-    const cells = values.map((value, column) => cellXml(value, `${String.fromCharCode(65 + column)}${index + 1}`));
+    const cells = values.map((value, column) =>
+      cellXml(value, `${String.fromCharCode(65 + column)}${index + 1}`),
+    );
     return `<row r="${index + 1}">${cells.join('')}</row>`;
   };
   return `<worksheet ${MAIN}><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
@@ -34,15 +37,26 @@ function sheetXml(rows: Value[][]): string {
 /** The parts of an .xlsx file that hold its values, for sheets of up to 26 columns. */
 export function workbook(sheets: Record<string, Value[][]>): Uint8Array {
   const names = Object.keys(sheets);
-  const listed = names.map((name, index) => `<sheet name="${escaped(name)}" sheetId="${index + 1}" r:id="r${index}"/>`);
+  const listed = names.map(
+    (name, index) => `<sheet name="${escaped(name)}" sheetId="${index + 1}" r:id="r${index}"/>`,
+  );
   const related = names.map(
-    (_, index) => `<Relationship Id="r${index}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+    (_, index) =>
+      `<Relationship Id="r${index}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
   );
   const parts: [path: string, xml: string][] = [
-    ['xl/workbook.xml', `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${listed.join('')}</sheets></workbook>`],
+    [
+      'xl/workbook.xml',
+      `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${listed.join('')}</sheets></workbook>`,
+    ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${related.join('')}</Relationships>`],
-    ['xl/styles.xml', `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`],
+    [
+      'xl/styles.xml',
+      `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`,
+    ],
   ];
-  Object.values(sheets).forEach((rows, index) => parts.push([`xl/worksheets/sheet${index}.xml`, sheetXml(rows)]));
+  Object.values(sheets).forEach((rows, index) =>
+    parts.push([`xl/worksheets/sheet${index}.xml`, sheetXml(rows)]),
+  );
   return zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml)])));
 }

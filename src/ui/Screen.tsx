@@ -29,7 +29,7 @@ function ScrollingContent({ children }: { children: ReactNode }) {
     view.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - space.lg }));
   }, []);
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
       <View ref={content} collapsable={false} style={styles.content}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

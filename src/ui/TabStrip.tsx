@@ -48,6 +48,7 @@ const useStyles = themedStyles(colors => ({
   tab: {
     flexGrow: 1,
     minHeight: MIN_TARGET,
+    minWidth: MIN_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,

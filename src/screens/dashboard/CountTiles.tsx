@@ -16,7 +16,7 @@ const TILES = [
   {
     group: 'overdue',
     label: 'Overdue',
-    detail: 'past the date',
+    detail: 'past due',
     icon: CircleAlert,
     color: 'danger',
   },

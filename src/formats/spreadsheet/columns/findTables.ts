@@ -28,7 +28,6 @@ export interface Table extends Sheet {
 
 const ROWS_TO_FIND_HEADER_IN = 50;
 
-
 export const hasDate = (row: Row) => row.cells.some(resemblesDate);
 
 const knownNames = (row: Row) => (hasDate(row) ? 0 : countKnownHeaders(row.cells));
@@ -44,14 +43,15 @@ export function isSameHeader(row: Row, header: Row | undefined): boolean {
 
 const width = (row: Row) => row.cells.filter(isFilled).length;
 
-const isPlainlyHeader = (row: Row) => !hasDate(row) && knownNames(row) >= Math.max(3, width(row) / 2) && row.cells.some(cell => readHeader(textOf(cell)).field === 'date');
+const isPlainlyHeader = (row: Row) =>
+  !hasDate(row) &&
+  knownNames(row) >= Math.max(3, width(row) / 2) &&
+  row.cells.some(cell => readHeader(textOf(cell)).field === 'date');
 
 /** Where no names are known, it is the fullest row above the first record, if there is one. */
 function findHeader(rows: Row[]): Row | undefined {
   const top = rows.slice(0, ROWS_TO_FIND_HEADER_IN);
-  const named =
-    top.find(isPlainlyHeader) ??
-    maxBy(top, knownNames);
+  const named = top.find(isPlainlyHeader) ?? maxBy(top, knownNames);
   if (named && knownNames(named) > 1) {
     // A row of group names, such as When, Where and Product, may sit just above the real ones.
     return maxBy(top.slice(top.indexOf(named)).slice(0, 2), knownNames);

@@ -22,17 +22,44 @@ function isAmong(names: string[]) {
 }
 
 const CLUES: [Field, (column: Sample) => boolean][] = [
-  ['nextDue', column => /\b(next|due)\b/i.test(column.name) && !/invoice|pay|bill|rent/i.test(column.name) && mostly(column, resemblesDate)],
+  [
+    'nextDue',
+    column =>
+      /\b(next|due)\b/i.test(column.name) &&
+      !/invoice|pay|bill|rent/i.test(column.name) &&
+      mostly(column, resemblesDate),
+  ],
   // A bare number under an unknown header is more likely an invoice's than a date's.
-  ['date', column => mostly(column, value => resemblesDate(value) && (/\D/.test(value) || /date/i.test(column.name)))],
-  ['cost', column => /\b(cost|price)\b/i.test(column.name) && !/\b(per|unit|each)\b|\//i.test(column.name) && mostly(column, resemblesAmount)],
+  [
+    'date',
+    column =>
+      mostly(
+        column,
+        value => resemblesDate(value) && (/\D/.test(value) || /date/i.test(column.name)),
+      ),
+  ],
+  [
+    'cost',
+    column =>
+      /\b(cost|price)\b/i.test(column.name) &&
+      !/\b(per|unit|each)\b|\//i.test(column.name) &&
+      mostly(column, resemblesAmount),
+  ],
   ['registrationNo', ({ name }) => /\breg(istration)?\b/i.test(name)],
   ['notes', ({ name }) => /\b(notes?|comments?)\b/i.test(name)],
   ['company', ({ name }) => /\bcompany$/i.test(name)],
-  ['room', column => /^(what|which) (room|area)|^where\b/i.test(column.name) || mostly(column, isAmong(DEFAULT_ROOMS))],
+  [
+    'room',
+    column =>
+      /^(what|which) (room|area)|^where\b/i.test(column.name) ||
+      mostly(column, isAmong(DEFAULT_ROOMS)),
+  ],
   ['pest', column => /\bpests?\b(?! control)/i.test(column.name) || mostly(column, isAmong(PESTS))],
   ['property', ({ name }) => /^(what|which) (property|building)|^property ?\//i.test(name)],
-  ['product', ({ name }) => /^(what|which) product|^(product|chemical) ?\/|\/ ?product$/i.test(name)],
+  [
+    'product',
+    ({ name }) => /^(what|which) product|^(product|chemical) ?\/|\/ ?product$/i.test(name),
+  ],
 ];
 
 /** Fills in fields that no header names outright, from words in the other headers and from cells. */

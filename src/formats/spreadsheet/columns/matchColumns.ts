@@ -49,7 +49,9 @@ function meaningOf(column: Candidate, index: number, all: Candidate[]): Field | 
     if (hasOther('room') || holds(STREET_ADDRESS)) return 'property';
   }
   const fits = field && EXPECTED[field];
-  return fits && values.length > 0 && !mostly(column, value => fits(value, column)) ? undefined : field;
+  return fits && values.length > 0 && !mostly(column, value => fits(value, column))
+    ? undefined
+    : field;
 }
 
 /** Of columns that mean the same field, the best named one and those that can stand beside it. */
@@ -75,7 +77,8 @@ export function matchColumns(table: Table, fileName: string): TableChoices {
   const sample = table.rows.slice(0, SAMPLE_ROWS);
   const candidates = table.columns
     .map(({ name, index }) => ({
-      name, ...readHeader(name),
+      name,
+      ...readHeader(name),
       values: sample.flatMap(({ cells }) =>
         hasValue(cells[index]) ? textOf(cells[index]).trim() : [],
       ),
@@ -85,7 +88,7 @@ export function matchColumns(table: Table, fileName: string): TableChoices {
     field ? winners(field, rivals) : [],
   );
   const named = candidates.map(column => (matched.includes(column) && column.field) || null);
-const fields = guessFields(candidates, named);
+  const fields = guessFields(candidates, named);
   const titles = table.above.flatMap(row => row.cells.map(textOf));
   const names = [table.name, fileName, ...titles, ...table.columns.map(column => column.name)];
   const type = likelyType(fields, names);

@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+
+export async function settle(page) {
+  await page.evaluate(() => {
+    const finite = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getTiming().iterations === 1);
+    return Promise.allSettled(finite.map(animation => animation.finished));
+  });
+}
+
+export async function axeViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
+}
+
+/** Text and controls that stick out sideways, and controls too small for a thumb. */
+export function layoutFaults(page) {
+  return page.evaluate(() => {
+    const scrollsSideways = element =>
+      element &&
+      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    const controls = ['button', 'tab', 'radio', 'checkbox'].map(role => `[role="${role}"]`).join();
+
+    return [...document.querySelectorAll(`[dir="auto"], input, ${controls}`)]
+      .filter(element => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .flatMap(element => {
+        const { left, right, width, height } = element.getBoundingClientRect();
+        const name = element.ariaLabel ?? element.textContent;
+        if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element))
+          return `too wide: ${name}`;
+        return element.matches(controls) && Math.min(width, height) < 43.5
+          ? `too small: ${name}`
+          : [];
+      });
+  });
+}
