@@ -47,6 +47,7 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven tw
 function asCountAndUnit(text: string): string {
   return fold(text)
     .replace(/\s+/g, ' ')
+    .replace(/,(?=\d{3} day)/, '')
     .replace(/[a-z]+/g, word => String(NUMBER_WORDS.indexOf(word) + 1 || word))
     .replace(/^(once )?(every|each|per|a) /, '')
     .replace(/^other /, '2 ')

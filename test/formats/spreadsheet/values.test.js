@@ -1,0 +1,291 @@
+import { about, csvOf, previewOf } from '../../support/spreadsheets';
+import { startApp } from '../../support/testApp';
+
+let app;
+beforeAll(async () => {
+  app = await startApp();
+});
+
+async function firstRecord(...rows) {
+  const { records, problems } = await previewOf(app, csvOf(...rows));
+  expect(problems).toEqual([]);
+  return records[0];
+}
+
+describe('dates', () => {
+  test.each([
+    '2025-03-14',
+    '2025/3/14',
+    '2025.03.14',
+    '20250314',
+    '3/14/2025',
+    '3-14-25',
+    '14/03/2025',
+    '14.3.25',
+    '14-Mar-25',
+    '14MAR2025',
+    'March 14, 2025',
+    "Mar. 14th '25",
+    'Friday, March 14, 2025',
+    '14th of March 2025',
+    '2025年3月14日',
+    '２０２５-０３-１４',
+    '45730',
+    '45730.75',
+    '3/14/2025 2:30 PM',
+    '3/14/25 0:00',
+    '2025-03-14T23:30:00-08:00',
+  ])('%s is March 14', async text => {
+    expect((await firstRecord({ Date: text })).date).toBe('2025-03-14');
+  });
+
+  test('a two-digit year long ahead is in the last century', async () => {
+    expect((await firstRecord({ Date: '3/14/98' })).date).toBe('1998-03-14');
+  });
+
+  test('a later row settles the order of day and month, and the decimal mark', async () => {
+    const file =
+      'Date;Cost;Property;Room;Pest\n06/02/2025;23,07;A;Attic;Ants\n25/02/2025;1.200;A;Attic;Ants';
+    expect((await previewOf(app, file)).records).toMatchObject([
+      { date: '2025-02-06', cost: { cents: 2307 } },
+      { date: '2025-02-25', cost: { cents: 120_000 } },
+    ]);
+  });
+
+  test('so does another column of dates', async () => {
+    expect((await firstRecord({ Date: '06/02/2025', 'Next due': '20/02/2025' })).date).toBe(
+      '2025-02-06',
+    );
+  });
+
+  test.each([
+    ['no date shows the order', ['06/02/2025', '01/03/2025']],
+    ['dates contradict one another', ['06/02/2025', '25/02/2025', '02/26/2025']],
+  ])('asks when %s', async (_, dates) => {
+    const file = csvOf(...dates.map(date => ({ Date: date })));
+    const asked = await previewOf(app, file);
+    expect(asked.questions).toEqual([
+      {
+        topic: 'dates',
+        text: '06/02/2025',
+        readings: { american: '2025-06-02', european: '2025-02-06' },
+      },
+    ]);
+    expect(asked.problems[0]).toEqual(about(2, 'ambiguous'));
+
+    const answered = await previewOf(app, file, { answers: { dates: 'european' } });
+    expect(answered.problems).toEqual([]);
+    expect(answered.records[0].date).toBe('2025-02-06');
+  });
+
+  test('says that a treatment does not keep its time', async () => {
+    const { leftOut } = await previewOf(
+      app,
+      csvOf({ Date: '3/14/2025 0:00' }, { Date: '3/15/2025 9:30' }),
+    );
+    expect(leftOut).toEqual([about(3, 'keeps only its day')]);
+  });
+
+  test.each([
+    [{ Date: '3/14/2025 9:04 pm' }, '2025-03-14T21:04'],
+    [{ Date: '45730.5' }, '2025-03-14T12:00'],
+    [{ Time: '12:15 AM' }, '2025-01-15T00:15'],
+    [{ Time: '7pm' }, '2025-01-15T19:00'],
+    [{}, '2025-01-15'],
+  ])('a sighting with %j is seen at %s', async (cells, seenAt) => {
+    expect(await firstRecord({ ...cells, 'How many': '1,200' })).toMatchObject({
+      seenAt,
+      count: 1200,
+    });
+  });
+});
+
+describe('costs', () => {
+  test.each([
+    ['9,99', 999, 'USD'],
+    ['19.99', 1999, 'USD'],
+    ['1.234,56', 123_456, 'USD'],
+    ['$1,234.56', 123_456, 'USD'],
+    ['1,234', 123_400, 'USD'],
+    [' $ 1,234.50 ', 123_450, 'USD'],
+    [' $ -   ', 0, 'USD'],
+    ['Free', 0, 'USD'],
+    ['85 dollars', 8500, 'USD'],
+    ['8.5E+01', 8500, 'USD'],
+    ['€23,07', 2307, 'EUR'],
+    ['1\u00a0234,5 €', 123_450, 'EUR'],
+    ['85,- EUR', 8500, 'EUR'],
+    ['$85 CAD', 8500, 'CAD'],
+    ['1500 yen', 1500, 'JPY'],
+  ])('%j is %d in %s', async (text, cents, currency) => {
+    expect((await firstRecord({ Cost: text })).cost).toEqual({ cents, currency });
+  });
+
+  test('the currency can come from a column, the header or the user', async () => {
+    expect((await firstRecord({ Cost: '$5', Currency: 'cad' })).cost.currency).toBe('CAD');
+    expect((await firstRecord({ 'Cost (£)': '5' })).cost.currency).toBe('GBP');
+    const { records } = await previewOf(app, csvOf({ Cost: '5' }), { currency: 'CHF' });
+    expect(records[0].cost.currency).toBe('CHF');
+  });
+
+  test('1.234 is a thousand and more on a German phone, and a question on an American one', async () => {
+    const german = await startApp({ locale: { decimalSeparator: ',', currency: 'EUR' } });
+    const file = csvOf({ Cost: '1.234' });
+    expect((await previewOf(german, file)).records[0].cost).toEqual({
+      cents: 123_400,
+      currency: 'EUR',
+    });
+    expect(await previewOf(app, file)).toMatchObject({
+      records: [],
+      questions: [{ topic: 'numbers' }],
+    });
+  });
+});
+
+describe('products', () => {
+  test.each([
+    [{ Quantity: '2 oz' }, 2, 'oz'],
+    [{ Quantity: '0,5L' }, 0.5, 'L'],
+    [{ Quantity: '1 1/2 fl. oz.' }, 1.5, 'fl. oz.'],
+    [{ Quantity: '1½ gal' }, 1.5, 'gal'],
+    [{ Quantity: '1.125' }, 1.125, null],
+    [{ 'Qty (ml)': '30' }, 30, 'ml'],
+    [{ Quantity: '2 lbs', Unit: 'lb' }, 2, 'lb'],
+  ])('%j', async (cells, quantity, unit) => {
+    expect((await firstRecord(cells)).products).toMatchObject([{ quantity, unit }]);
+  });
+
+  test('a quantity of 1,250 is asked about, and is never put in the notes instead', async () => {
+    const file = csvOf({ Quantity: '1,250' });
+    const asked = await previewOf(app, file, { keepsUnreadInNotes: true });
+    expect(asked).toMatchObject({ records: [], questions: [{ topic: 'numbers' }] });
+    const { records } = await previewOf(app, file, { answers: { numbers: 'european' } });
+    expect(records[0].products[0].quantity).toBe(1.25);
+  });
+
+  test.each(['  1234-56 ', '00123', '10-12', 'N/A'])(
+    'the registration number %j is kept as it is',
+    async text => {
+      expect((await firstRecord({ 'EPA Reg No': text })).products[0].registrationNo).toBe(text);
+    },
+  );
+
+  test('numbered columns make several products', async () => {
+    const { products } = await firstRecord({
+      'Product 1': 'Gel',
+      'Product 2': 'Dust',
+      'EPA # 2': '="0012"',
+    });
+    expect(products).toMatchObject([
+      { product: 'Gel', registrationNo: null },
+      { product: 'Dust', registrationNo: '0012' },
+    ]);
+  });
+});
+
+describe('repeats', () => {
+  test.each([
+    ['quarterly', 3, 'months'],
+    ['Yearly', 12, 'months'],
+    ['semi-annual', 6, 'months'],
+    ['18 months', 18, 'months'],
+    ['every 3 months', 3, 'months'],
+    ['Every six weeks', 6, 'weeks'],
+    ['every other month', 2, 'months'],
+    ['5 years', 60, 'months'],
+    ['1.5 yrs', 18, 'months'],
+    ['twice a year', 6, 'months'],
+    ['4x/year', 3, 'months'],
+    ['once a month', 1, 'months'],
+    ['14 days', 14, 'days'],
+    ['90-day', 90, 'days'],
+  ])('%s', async (text, count, unit) => {
+    expect((await firstRecord({ Repeat: text })).interval).toEqual({ count, unit });
+  });
+
+  test('a header can give the unit', async () => {
+    expect((await firstRecord({ 'Interval (weeks)': '2' })).nextDueDate).toBe('2025-01-29');
+  });
+
+  test('a due date alone becomes an interval', async () => {
+    expect((await firstRecord({ 'Next due': '2025-04-15' })).interval).toEqual({
+      count: 3,
+      unit: 'months',
+    });
+    expect((await firstRecord({ 'Next due': '2025-01-25' })).interval).toEqual({
+      count: 10,
+      unit: 'days',
+    });
+  });
+
+  test('a due date that contradicts the interval is kept in the notes, and reported', async () => {
+    const { records, changes } = await previewOf(
+      app,
+      csvOf({ Repeat: 'monthly', Due: '2025-02-20' }),
+    );
+    expect(records).toMatchObject([{ nextDueDate: '2025-02-15', notes: 'Due: 2025-02-20' }]);
+    expect(changes).toEqual([about(2, 'kept in the notes')]);
+  });
+});
+
+test.each([
+  ['Kitchen, Bathroom', ['Kitchen', 'Bathroom']],
+  ['KITCHEN; attic;', ['Kitchen', 'Attic']],
+  ['Kitchen & crawlspace', ['Kitchen', 'Crawl space']],
+  ['Attic, Shed, and Garage', ['Attic', 'Shed', 'Garage']],
+  ['Washer/dryer closet', ['Washer/dryer closet']],
+  ['"Shed, north"; shed; Shed', ['Shed, north', 'Shed']],
+])('the rooms %j', async (text, names) => {
+  expect((await firstRecord({ Room: text })).roomNames).toEqual(names);
+});
+
+test.each(['N/A', 'n/a', '-', '—', ' '])('%j stands for no value', async text => {
+  const record = await firstRecord({
+    Product: text,
+    Quantity: text,
+    Cost: text,
+    Repeat: text,
+    Notes: text,
+  });
+  expect(record).toMatchObject({ products: [], cost: null, interval: null, notes: null });
+});
+
+test.each([
+  ['Date', '2/30/2025'],
+  ['Date', 'March 2025'],
+  ['Date', '14-Mar'],
+  ['Date', '2025'],
+  ['Date', '3/14/2025?'],
+  ['Date', '3/14/2025 - 3/16/2025'],
+  ['Cost', '(45.00)'],
+  ['Cost', '-$45'],
+  ['Cost', '45.00-'],
+  ['Cost', '80-100'],
+  ['Cost', '2k'],
+  ['Cost', '0.125'],
+  ['Cost', '#REF!'],
+  ['Cost', '2000000'],
+  ['Quantity', '0'],
+  ['Quantity', '2-3 oz'],
+  ['Quantity', 'about 2'],
+  ['Quantity', '2 x 30 g'],
+  ['Repeat', 'bimonthly'],
+  ['Repeat', '3'],
+  ['Repeat', '1.5 months'],
+  ['Repeat', '21 years'],
+  ['Repeat', 'spring'],
+])('%s %j is a problem that quotes it', async (header, text) => {
+  const { records, problems } = await previewOf(app, csvOf({}, { [header]: text }));
+  expect(records).toHaveLength(1);
+  expect(problems).toEqual([about(3, `${header} “${text}”`)]);
+});
+
+test('unreadable optional values can be kept in the notes instead', async () => {
+  const file = csvOf({ Cost: 'included', Repeat: 'spring', Notes: 'Back door' }, { Date: 'May' });
+  const { records, problems, changes } = await previewOf(app, file, { keepsUnreadInNotes: true });
+  expect(records).toMatchObject([
+    { cost: null, notes: 'Back door\nCost: included\nRepeat: spring' },
+  ]);
+  expect(changes).toEqual([about(2, 'Cost “included”')]);
+  expect(problems).toEqual([about(3, 'Date “May”')]);
+});
