@@ -14,7 +14,6 @@ import { Screen } from '../../ui/Screen';
 import { useStackNavigation } from '../navigation/routes';
 import { useJob } from '../shared/useJob';
 import { BackupHeading } from './BackupHeading';
-import { JobProgress } from './JobProgress';
 import { ReadyBackup } from './ReadyBackup';
 import { useRestore } from './useRestore';
 

@@ -15,8 +15,8 @@ import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { JobProgress } from '../shared/JobProgress';
 import { useJob } from '../shared/useJob';
-import { JobProgress } from './JobProgress';
 
 interface Props {
   onOpened: (file: Spreadsheet, choices: ImportChoices) => void;
@@ -36,7 +36,7 @@ export function ChooseFileStep({ onOpened }: Props) {
     <Screen
       footer={
         opening.busy ? (
-          <JobProgress label="Opening the file" job={opening} />
+          <JobProgress label="Opening the file" {...opening} />
         ) : (
           <Button label="Choose file" onPress={opening.run} />
         )

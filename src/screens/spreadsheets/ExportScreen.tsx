@@ -19,10 +19,10 @@ import { Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import type { ScreenProps } from '../navigation/routes';
 import { KIND_LOOKS } from '../records/kindLooks';
+import { JobProgress } from '../shared/JobProgress';
 import { PropertyChip } from '../shared/PropertyChip';
 import { ShareButtons } from '../shared/ShareButtons';
 import { useJob } from '../shared/useJob';
-import { JobProgress } from './JobProgress';
 
 export function ExportScreen({ route }: ScreenProps<'SpreadsheetExport'>) {
   const { context } = useSession();
@@ -39,7 +39,7 @@ export function ExportScreen({ route }: ScreenProps<'SpreadsheetExport'>) {
 
   function footer() {
     if (!type) return null;
-    if (exporting.busy) return <JobProgress label="Writing the file" job={exporting} />;
+    if (exporting.busy) return <JobProgress label="Writing the file" {...exporting} />;
     if (made?.type !== type || made.propertyId !== propertyId) {
       return <Button label="Create CSV" onPress={() => exporting.run({ type, propertyId })} />;
     }

@@ -17,7 +17,7 @@ import { Inline } from '../../../ui/layout';
 import { SwitchRow } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { JobProgress } from '../JobProgress';
+import { JobProgress } from '../../shared/JobProgress';
 import { StepHeading } from '../StepHeading';
 import { usePreviewJob, type OnPreview } from '../usePreviewJob';
 import { ColumnMatches } from './ColumnMatches';
@@ -71,7 +71,7 @@ export function MatchStep({ file, initial, onPreview, onChangeFile }: Props) {
   };
   const [missing] = hasTried ? missingFields(match) : [];
   const footer = reading.busy ? (
-    <JobProgress label="Reading the rows" job={reading} />
+    <JobProgress label="Reading the rows" {...reading} />
   ) : (
     <>
       {missing && (

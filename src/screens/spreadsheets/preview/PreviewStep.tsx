@@ -14,8 +14,8 @@ import { Screen } from '../../../ui/Screen';
 import { TabStrip } from '../../../ui/TabStrip';
 import { Hint } from '../../../ui/Text';
 import { useUpgradeSheet } from '../../premium/useUpgradeSheet';
+import { JobProgress } from '../../shared/JobProgress';
 import { useJob } from '../../shared/useJob';
-import { JobProgress } from '../JobProgress';
 import { StepHeading } from '../StepHeading';
 import { usePreviewJob, type OnPreview } from '../usePreviewJob';
 import { messageItems, PreviewList } from './PreviewList';
@@ -78,8 +78,8 @@ export function PreviewStep({
   };
 
   function footer() {
-    if (reading.busy) return <JobProgress label="Reading the rows" job={reading} />;
-    if (importing.busy) return <JobProgress label="Importing" job={importing} />;
+    if (reading.busy) return <JobProgress label="Reading the rows" {...reading} />;
+    if (importing.busy) return <JobProgress label="Importing" {...importing} />;
     if (isAsking) return null;
     if (records.length === 0) return <Hint centered>There is nothing new to import.</Hint>;
     return (
