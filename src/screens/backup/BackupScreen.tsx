@@ -12,6 +12,7 @@ import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useStackNavigation } from '../navigation/routes';
+import { JobProgress } from '../shared/JobProgress';
 import { useJob } from '../shared/useJob';
 import { BackupHeading } from './BackupHeading';
 import { ReadyBackup } from './ReadyBackup';

@@ -7,8 +7,8 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useSheets } from '../../ui/sheets/useSheets';
-import { JobProgress } from '../backup/JobProgress';
 import { useRestore } from '../backup/useRestore';
+import { JobProgress } from '../shared/JobProgress';
 import { useAction } from '../shared/useAction';
 
 function WaysOutOfDamage({ restart }: { restart: () => void }) {
