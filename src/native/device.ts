@@ -1,10 +1,8 @@
-// Gives Hermes the `crypto.getRandomValues` that uuid calls.
-import 'react-native-get-random-values';
 import { AppState, Linking, Platform } from 'react-native';
 import * as Localize from 'react-native-localize';
-import { v4 as uuid } from 'uuid';
 import type { Locale } from '../domain/locale';
 import type { Device } from '../ports/device';
+import { randomUUID } from './crypto';
 import { dialString } from './dialString';
 
 const ANDROID_12 = 31;
@@ -26,7 +24,7 @@ export function phoneDevice(): Device {
 
   return {
     now: () => Date.now(),
-    newId: () => uuid(),
+    newId: randomUUID,
     locale: () => ({ ...(region ??= readRegion()), timeZone: Localize.getTimeZone() }),
     onActiveChange(listener) {
       const changes = AppState.addEventListener('change', state => listener(state === 'active'));
