@@ -4,7 +4,7 @@ import { inReport } from '../db/report';
 import { listRooms } from '../db/rooms';
 import { dayOf } from '../domain/clock';
 import { validate } from '../domain/fields';
-import { pacer, progressBetween, type Job } from '../domain/progress';
+import { pacer, partOf, type Job } from '../domain/progress';
 import { totalOf, type NamedRecord } from '../domain/records';
 import { reportSchema, type ReportOptions } from '../domain/report/options';
 import { ofType, toReportRecords, type Report } from '../domain/report/report';
@@ -65,14 +65,12 @@ export async function buildReport(
   const checked = validate(reportSchema, options);
   if (!checked.ok) return { status: 'invalid', errors: checked.errors };
 
-  const reading = { ...job, onProgress: progressBetween(job.onProgress, 0, READING_SHARE) };
-  const writing = { ...job, onProgress: progressBetween(job.onProgress, READING_SHARE, 1) };
-  const report = await readReport(context, checked.value, reading);
+  const report = await readReport(context, checked.value, partOf(job, 0, READING_SHARE));
   const { describeReport, writePdf } = await import('../formats/report');
   const document = describeReport(report, dateFormat, device.locale());
   const path = exportPath(context, [report.property.name, document.kind], 'pdf');
   try {
-    const written = await writePdf(document, path, { files, fonts }, writing);
+    const written = await writePdf(document, path, { files, fonts }, partOf(job, READING_SHARE, 1));
     return { status: 'built', file: { path, mimeType: 'application/pdf' }, ...written };
   } catch (error) {
     await files.remove(path);

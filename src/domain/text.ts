@@ -37,6 +37,12 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+export function formatSize(bytes: number): string {
+  return bytes < 1e6
+    ? `${Math.ceil(bytes / 1e3)} KB`
+    : `${formatCount(Math.round(bytes / 1e6))} MB`;
+}
+
 /** `1 day`, `2 days`, `1,200 properties`. */
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;

@@ -22,6 +22,22 @@ export interface ReportOptions extends ReportScope {
   photoAppendix?: boolean;
 }
 
+/** The whole history. It is also the form as it opens. */
+export function defaultOptions(propertyId: string) {
+  const pests: string[] = [];
+  return {
+    propertyId,
+    from: '',
+    to: '',
+    pests,
+    withoutCosts: false,
+    byDate: false,
+    photoAppendix: false,
+  };
+}
+
+export type ReportForm = ReturnType<typeof defaultOptions>;
+
 export const reportSchema = Joi.object<Required<ReportOptions>>({
   propertyId: Joi.string().required().messages({ 'string.empty': 'Choose a property.' }),
   from: optional(readDay).allow(null),
@@ -35,6 +51,10 @@ export const reportSchema = Joi.object<Required<ReportOptions>>({
   byDate: Joi.boolean().default(false),
   photoAppendix: Joi.boolean().default(false),
 });
+
+export const hasPeriod = ({ from, to }: ReportScope) => Boolean(from || to);
+
+export const isPartial = (scope: ReportScope) => hasPeriod(scope) || Boolean(scope.pests?.length);
 
 export const UNNAMED_PEST_RULE =
   'Contracts and notices that name no pest are included, since they may concern these.';

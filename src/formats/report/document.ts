@@ -71,7 +71,7 @@ export interface ReportDocument {
   title: string;
   createdAt: Timestamp;
   paper: Paper;
-  cover: (pageOf: (section: Section) => number | undefined) => Block[];
+  cover: (pageOf: (section: Section) => number) => Block[];
   sections: Section[];
   /** On every page but the first. */
   header: Margin;
@@ -82,7 +82,7 @@ export interface ReportDocument {
 export function textsOf({ cover, sections }: ReportDocument): string[] {
   const texts = new Set<string>();
   const collect = (paragraphs?: Paragraph[]) => paragraphs?.forEach(({ text }) => texts.add(text));
-  for (const block of [...cover(() => undefined), ...sections.flatMap(section => section.tables)]) {
+  for (const block of [...cover(() => 0), ...sections.flatMap(section => section.tables)]) {
     if ('paragraphs' in block) {
       collect(block.paragraphs);
       continue;

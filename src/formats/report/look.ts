@@ -16,8 +16,6 @@ export const paperOf = (country: string): Paper =>
 export const SPACE = {
   sideMargin: 44,
   endMargin: 34,
-  /** Between the body and the running header or footer. */
-  aroundBody: 14,
   beforeSection: 26,
   beforeBlock: 14,
   afterHeading: 5,

@@ -56,7 +56,7 @@ export function byDateSection(records: ReportRecord[], voice: Voice): Section {
   const rows = eventsInOrder(records, voice.today).map(event => eventRow(event, voice));
   return {
     title: 'History by date',
-    holds: rows.length > 0 ? counted(rows.length, 'event') : 'None',
+    holds: counted(rows.length, 'event'),
     intro:
       'Oldest first, and by kind within a day. Each number leads to the full record in the sections that follow.',
     tables: rows.length > 0 ? [{ columns: COLUMNS, rows }] : [],

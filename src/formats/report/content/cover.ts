@@ -1,6 +1,6 @@
 import { APP_NAME, NON_GOVERNMENT_NOTICE } from '../../../domain/disclaimers';
 import { describeProperty } from '../../../domain/property';
-import { UNNAMED_PEST_RULE } from '../../../domain/report/options';
+import { hasPeriod, isPartial, UNNAMED_PEST_RULE } from '../../../domain/report/options';
 import type { Report } from '../../../domain/report/report';
 import { counted, formatCount, joined } from '../../../domain/text';
 import { say, type Passage, type ReportDocument, type Section, type Table } from '../document';
@@ -16,13 +16,12 @@ const ABOUT: Passage = {
   ],
 };
 
-export function isPartial({ options }: Report): boolean {
-  return Boolean(options.from ?? options.to ?? options.pests.length);
-}
+/** An imported name or address can hold line breaks, which a heading has no room for. */
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ');
 
 function partialWarning({ options, records, recordsAtProperty }: Report): Passage {
   const limits = joined(
-    [(options.from ?? options.to) && 'period', options.pests.length > 0 && 'pests'],
+    [hasPeriod(options) && 'period', options.pests.length > 0 && 'pests'],
     ' and ',
   );
   const share = `${formatCount(records.length)} of the ${counted(recordsAtProperty, 'record')}`;
@@ -42,12 +41,11 @@ function describePeriod({ options: { from, to } }: Report, { format }: Voice): s
 }
 
 function scopeTable(report: Report, voice: Voice): Table {
-  const { from, to, pests, withoutCosts } = report.options;
+  const { pests, withoutCosts } = report.options;
   const [first] = report.records;
-  const periodNote =
-    (from ?? to)
-      ? 'A contract is included if any of its term falls in this period.'
-      : first && `The earliest record is dated ${voice.format.day(first.date)}.`;
+  const periodNote = hasPeriod(report.options)
+    ? 'A contract is included if any of its term falls in this period.'
+    : first && `The earliest record is dated ${voice.format.day(first.date)}.`;
   return {
     columns: FACT_COLUMNS,
     rows: [
@@ -61,6 +59,19 @@ function scopeTable(report: Report, voice: Voice): Table {
   };
 }
 
+function contentsTable(sections: Section[], pageOf: (section: Section) => number): Table {
+  const cells = sections.map(section =>
+    section.tables.length > 0
+      ? [say(section.holds), say(`From page ${pageOf(section)}`, 'small')]
+      : [say('None', 'neutral')],
+  );
+  return {
+    title: 'In this report',
+    columns: sections.map(({ title }) => ({ title })),
+    rows: [{ cells }],
+  };
+}
+
 export function coverOf(
   report: Report,
   kind: string,
@@ -70,26 +81,15 @@ export function coverOf(
   const { property } = report;
   const heading = [
     say(kind, 'section'),
-    say(property.name, 'title'),
-    say(describeProperty(property), 'subtitle'),
+    say(oneLine(property.name), 'title'),
+    say(oneLine(describeProperty(property)), 'subtitle'),
   ];
   const opening = [
     { paragraphs: heading },
     ABOUT,
-    ...(isPartial(report) ? [partialWarning(report)] : []),
+    ...(isPartial(report.options) ? [partialWarning(report)] : []),
     scopeTable(report, voice),
     ...summaryTables(report, voice),
   ];
-  return pageOf => [
-    ...opening,
-    {
-      title: 'Contents',
-      columns: [...FACT_COLUMNS, { width: 64, alignRight: true }],
-      rows: sections.map(section => {
-        const page = pageOf(section);
-        const { cells } = fact(section.title, say(section.holds));
-        return { cells: [...cells, [say(page !== undefined && `page ${page}`, 'neutral')]] };
-      }),
-    },
-  ];
+  return pageOf => [...opening, contentsTable(sections, pageOf)];
 }

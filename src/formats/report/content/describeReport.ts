@@ -3,12 +3,13 @@ import type { DateFormat } from '../../../domain/dateFormat';
 import { RECORD_TOOL_NOTICE } from '../../../domain/disclaimers';
 import { createFormatter } from '../../../domain/formatter';
 import type { Locale } from '../../../domain/locale';
+import { isPartial } from '../../../domain/report/options';
 import type { Report } from '../../../domain/report/report';
 import { joined } from '../../../domain/text';
 import { say, type ReportDocument } from '../document';
 import { paperOf } from '../look';
 import { byDateSection } from './byDate';
-import { coverOf, isPartial } from './cover';
+import { coverOf, oneLine } from './cover';
 import { otherKindSections } from './otherKinds';
 import { photoAppendix } from './photos';
 import { treatmentSection } from './treatments';
@@ -23,7 +24,7 @@ export function describeReport(
   const languageTag = joined(['en', locale.country], '-');
   const format = createFormatter(dateFormat, { ...locale, languageTag });
   const voice = { format, today: dayOf(generatedAt) };
-  const kind = isPartial(report) ? 'Partial pest history' : 'Pest history';
+  const kind = isPartial(options) ? 'Partial pest history' : 'Pest history';
   const sections = [
     ...(options.byDate ? [byDateSection(records, voice)] : []),
     treatmentSection(report, voice),
@@ -38,7 +39,7 @@ export function describeReport(
     paper: paperOf(locale.country),
     cover: coverOf(report, kind, sections, voice),
     sections,
-    header: { left: [say(property.name, 'label')], right: [say(scope, 'small')] },
+    header: { left: [say(oneLine(property.name), 'label')], right: [say(scope, 'small')] },
     footer: (page, pages) => ({
       left: [say(RECORD_TOOL_NOTICE, 'small')],
       right: [say(`Page ${page} of ${pages}`, 'small')],

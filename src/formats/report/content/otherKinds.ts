@@ -1,17 +1,15 @@
-import { timeOf } from '../../../domain/clock';
+import { dayOf, timeOf } from '../../../domain/clock';
 import { keysOf } from '../../../domain/collections';
 import { KINDS, type RecordType } from '../../../domain/records';
 import { CONTRACT_KINDS, CONTRACT_REMEDIES, YES_OR_NO } from '../../../domain/records/contract';
 import { FINDINGS } from '../../../domain/records/inspection';
 import { NOTICE_METHODS } from '../../../domain/records/notice';
 import { ofType, type ReportRecord } from '../../../domain/report/report';
-import { joined } from '../../../domain/text';
+import { counted, joined } from '../../../domain/text';
 import { say, type Column, type Paragraph, type Row, type Section } from '../document';
 import {
   DATE_COLUMN,
   dateCell,
-  describeCount,
-  entered,
   labeled,
   nextDue,
   PEST_COLUMN,
@@ -34,7 +32,11 @@ function term(contract: ReportRecord<'contract'>, voice: Voice): Paragraph[] {
   const { day } = voice.format;
   const until = say(`to ${day(contract.expiryDate)}`, 'strong');
   if (contract.startDate) return dateCell(contract, voice, until);
-  return [say('Start not recorded', 'neutral'), until, entered({ ...contract, date: '' }, voice)];
+  return [
+    say('Start not recorded', 'neutral'),
+    until,
+    say(`Entered ${day(dayOf(contract.createdAt))}`, 'small'),
+  ];
 }
 
 function contractStatus(contract: ReportRecord<'contract'>, voice: Voice): Paragraph[] {
@@ -140,7 +142,7 @@ function sectionOf<Type extends OtherType>(type: Type, all: ReportRecord[], voic
   const rows = records.map(record => recordRow(record, table.row(record, voice), voice));
   return {
     title: KINDS[type].plural,
-    holds: describeCount(type, rows.length),
+    holds: counted(rows.length, KINDS[type].label, KINDS[type].plural).toLowerCase(),
     tables: rows.length > 0 ? [{ columns: recordColumns(table.columns, records), rows }] : [],
   };
 }

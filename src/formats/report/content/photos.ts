@@ -69,7 +69,7 @@ export function photoAppendix(records: ReportRecord[], voice: Voice): Section {
   const columns = [{ title: 'No.', width: 34 }, { title: 'Record and photo' }];
   return {
     title: 'Photo appendix',
-    holds: rows.length > 0 ? counted(rows.length, 'photo') : 'None',
+    holds: counted(rows.length, 'photo'),
     tables: rows.length > 0 ? [{ columns, rows }] : [],
   };
 }

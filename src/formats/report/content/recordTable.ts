@@ -1,9 +1,8 @@
 import { dayOf } from '../../../domain/clock';
 import { describeInterval } from '../../../domain/interval';
-import { describeCounts, type RecordType } from '../../../domain/records';
 import type { ReportRecord } from '../../../domain/report/report';
 import { hasOpenReminder, statusLabel } from '../../../domain/status';
-import { say, type Column, type Paragraph, type Row, type Table } from '../document';
+import { say, type Column, type Paragraph, type Row } from '../document';
 import { thumbnails } from './photos';
 import type { Voice } from './voice';
 
@@ -14,9 +13,6 @@ const COST_COLUMN: Column = { title: 'Cost', width: 64, alignRight: true };
 
 export const labeled = (label: string, value: string | number | null) =>
   value === null ? null : `${label} ${value}`;
-
-export const describeCount = (type: RecordType, count: number) =>
-  describeCounts({ [type]: count })[0] ?? 'None';
 
 /** Says when a record was entered, if that is another day than the one it describes. */
 export function entered({ date, createdAt }: ReportRecord, { format }: Voice): Paragraph {
@@ -51,7 +47,8 @@ export function nextDue(record: ReportRecord, voice: Voice): Paragraph {
 
 /** Puts what every kind has, its number, cost and thumbnails, around a kind's own cells. */
 export function recordRow(record: ReportRecord, { cells, notes }: Row, voice: Voice): Row {
-  const cost = say(record.cost && voice.format.money(record.cost));
+  // An amount too wide for its column should wrap after its currency, not amid its digits.
+  const cost = say(record.cost && voice.format.money(record.cost).replace(/\s/g, ' '));
   return {
     cells: [[say(record.reference, 'small')], ...cells, [cost]],
     notes,
@@ -60,6 +57,6 @@ export function recordRow(record: ReportRecord, { cells, notes }: Row, voice: Vo
 }
 
 /** For rows from `recordRow`. There is a cost column only if one of `records` has a cost. */
-export function recordColumns(own: Column[], records: ReportRecord[]): Table['columns'] {
+export function recordColumns(own: Column[], records: ReportRecord[]): Column[] {
   return [REFERENCE_COLUMN, ...own, ...(records.some(record => record.cost) ? [COST_COLUMN] : [])];
 }

@@ -1,6 +1,7 @@
 import { daysBetween } from '../../../domain/day';
 import { KINDS, type LogRecord } from '../../../domain/records';
 import { CONTRACT_KINDS, CONTRACT_REMEDIES } from '../../../domain/records/contract';
+import { hasPeriod } from '../../../domain/report/options';
 import type { Report } from '../../../domain/report/report';
 import { latestByPest, totalCosts } from '../../../domain/report/summary';
 import { namesTermites, type Gap, type TermiteCover } from '../../../domain/report/termiteCover';
@@ -25,7 +26,7 @@ function coverNow({ inForce, endedOn, startsOn, terms }: TermiteCover, { format 
     return [say('None in force', 'danger'), say(last, 'small'), next];
   }
   const contracts = inForce.flatMap(({ kind, company, expiryDate, remedy, transferable }) => [
-    say(`${CONTRACT_KINDS[kind]} with ${company}, until ${format.day(expiryDate)}`, 'good'),
+    say(`${CONTRACT_KINDS[kind]} with ${company}, through ${format.day(expiryDate)}`, 'good'),
     say(
       joined([remedy && CONTRACT_REMEDIES[remedy], transferable && TRANSFER[transferable]]),
       'small',
@@ -43,7 +44,7 @@ function describeGap({ from, to, isCertain }: Gap, { format }: Voice): Paragraph
 function termiteFacts({ termiteCover: cover, options }: Report, voice: Voice): Row[] {
   if (options.pests.length > 0 && !options.pests.some(namesTermites)) return [];
   const basis = say(
-    (options.from ?? options.to) && 'From all termite contracts, whatever the period.',
+    hasPeriod(options) && 'From all termite contracts, whatever the period.',
     'small',
   );
   const now = fact('Termite cover now', ...coverNow(cover, voice), basis);
@@ -60,14 +61,14 @@ function costFacts({ records }: Report, { format }: Voice): Row[] {
 }
 
 function pestTable({ records, options }: Report, { format }: Voice): Table {
-  const hasPeriod = Boolean(options.from ?? options.to);
   const latest = (record: LogRecord | undefined) => {
-    if (!record) return [say(hasPeriod ? 'None in this period' : 'None recorded', 'neutral')];
+    if (!record)
+      return [say(hasPeriod(options) ? 'None in this period' : 'None recorded', 'neutral')];
     const detail = record.type !== 'sighting' && KINDS[record.type].summary(record);
     return [say(format.day(record.date)), say(detail, 'small')];
   };
   return {
-    title: hasPeriod ? 'By pest, in this period' : 'By pest',
+    title: hasPeriod(options) ? 'By pest, in this period' : 'By pest',
     columns: [
       { title: 'Pest', ...LABEL_COLUMN },
       { title: 'Last treatment' },

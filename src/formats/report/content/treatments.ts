@@ -1,12 +1,11 @@
 import { describeQuantity } from '../../../domain/records/product';
 import { ofType, type Report, type ReportRecord } from '../../../domain/report/report';
 import type { Room } from '../../../domain/room';
-import { joined } from '../../../domain/text';
+import { counted, joined } from '../../../domain/text';
 import { say, type Row, type Section } from '../document';
 import {
   DATE_COLUMN,
   dateCell,
-  describeCount,
   labeled,
   nextDue,
   PEST_COLUMN,
@@ -25,38 +24,45 @@ const COLUMNS = [
   { title: 'Applied by', width: 100 },
 ];
 
-function cellsOf(treatment: Treatment, voice: Voice): Row['cells'] {
-  return [
-    dateCell(treatment, voice, say(treatment.planned && 'Planned, not done', 'warning')),
+const when = (treatment: Treatment, voice: Voice) =>
+  dateCell(treatment, voice, say(treatment.planned && 'Planned only', 'warning'));
+
+function fullRow(treatment: Treatment, voice: Voice): Row {
+  const { products, company, technician, licenseNo, roomNames } = treatment;
+  const cells = [
+    when(treatment, voice),
     [say(treatment.pestType), repeat(treatment)],
-    treatment.products.flatMap(item => [
+    products.flatMap(item => [
       say(joined([item.product, describeQuantity(item, voice.format)])),
       say(joined([item.brand, labeled('EPA Reg. No.', item.registrationNo)]), 'small'),
     ]),
     [
-      say(treatment.company),
-      say(treatment.technician, treatment.company ? 'small' : 'body'),
-      say(labeled('License', treatment.licenseNo), 'small'),
+      say(company),
+      say(technician, company ? 'small' : 'body'),
+      say(labeled('License', licenseNo), 'small'),
     ],
   ];
-}
-
-function fullRow(treatment: Treatment, voice: Voice): Row {
-  const { roomNames } = treatment;
   const notes = [
     say(treatment.notes),
-    say(roomNames.length > 1 && `One treatment of ${roomNames.join(', ')}.`, 'small'),
+    say(roomNames.length > 1 && `Rooms: ${roomNames.join(', ')}`, 'small'),
     nextDue(treatment, voice),
   ];
-  return recordRow(treatment, { cells: cellsOf(treatment, voice), notes }, voice);
+  return recordRow(treatment, { cells, notes }, voice);
 }
 
 /** Without cost and quantities, so that a reader who adds up the rooms counts them once. */
 function repeatedRow(treatment: Treatment, firstRoom: Room, voice: Voice): Row {
-  const products = treatment.products.map(item => ({ ...item, quantity: null, unit: null }));
-  const brief = { ...treatment, products, cost: null, photos: [] };
-  const notes = [say(`Listed in full under ${firstRoom.name}.`, 'small')];
-  return recordRow(brief, { cells: cellsOf(brief, voice), notes }, voice);
+  const { reference, pestType, products, company, technician } = treatment;
+  const names = products.map(item => item.product);
+  return {
+    cells: [
+      [say(reference, 'small')],
+      when(treatment, voice),
+      [say(pestType)],
+      [say(joined(names, ', ')), say(`Listed in full under ${firstRoom.name}`, 'small')],
+      [say(company ?? technician)],
+    ],
+  };
 }
 
 export function treatmentSection({ records, rooms }: Report, voice: Voice): Section {
@@ -81,7 +87,7 @@ export function treatmentSection({ records, rooms }: Report, voice: Voice): Sect
   }));
   return {
     title: 'Treatments by room',
-    holds: describeCount('treatment', treatments.length),
+    holds: counted(treatments.length, 'treatment'),
     intro:
       repeatedRows.size > 0
         ? 'A treatment of several rooms is listed under each, with the same number. Only its first listing gives amounts.'

@@ -1,3 +1,4 @@
+import { SPACE } from '../look';
 import type { Box } from './boxes';
 
 export interface Bookmark {
@@ -20,7 +21,7 @@ const SHORTEST_PART = 30;
 function split({ marks, height }: Box, room: number): [Box, Box] {
   const cut = Math.min(room, height - SHORTEST_PART);
   const later = marks.filter(mark => mark.y + mark.height > cut);
-  const shift = later.reduce((top, mark) => Math.min(top, mark.y), cut);
+  const shift = later.reduce((top, mark) => Math.min(top, mark.y), cut) - SPACE.cell;
   return [
     { marks: marks.filter(mark => mark.y + mark.height <= cut), height: cut },
     { marks: later.map(mark => ({ ...mark, y: mark.y - shift })), height: height - shift },
@@ -80,7 +81,14 @@ export class PageFlow {
     this.place(rest);
   }
 
-  private turnPage(): void {
+  /** `other` must have put boxes of the same sizes in the same places. */
+  replaceStart(other: PageFlow): void {
+    other.pages.forEach(({ boxes }, index) =>
+      this.pages[index]?.boxes.splice(0, boxes.length, ...boxes),
+    );
+  }
+
+  turnPage(): void {
     this.page = this.addPage();
     this.y = this.top;
   }

@@ -44,37 +44,29 @@ class Layout {
   }
 
   async pages(): Promise<Page[]> {
-    const body = this.newFlow();
+    const { cover, sections } = this.document;
+    // The cover names pages that are not laid out yet, so a draft of the same size holds its place.
+    const flow = await this.startWith(cover(() => 0));
+    if (flow.pages.length === 1 && this.rowCount > 0) flow.turnPage();
+
     const firstPages = new Map<Section, number>();
-    for (const section of this.document.sections) {
+    for (const section of sections) {
       for (const [index, table] of section.tables.entries()) {
-        const page = await this.addTable(body, table, section, index === 0);
+        const page = await this.addTable(flow, table, section, index === 0);
         if (index === 0) firstPages.set(section, page);
       }
     }
-    // The page numbers on the cover depend on how long the cover itself is.
-    const coverAfter = (offset: number) =>
-      this.coverPages(
-        this.document.cover(section => {
-          const page = firstPages.get(section);
-          return page && page + offset;
-        }),
-      );
-    const cover = await coverAfter((await coverAfter(1)).length);
-    return this.withMargins(firstPages.size > 0 ? [...cover, ...body.pages] : cover);
+    flow.replaceStart(await this.startWith(cover(section => firstPages.get(section) ?? 0)));
+    return this.withMargins(flow.pages);
   }
 
-  private newFlow(): PageFlow {
-    return new PageFlow(
-      SPACE.endMargin + this.header.height + SPACE.aroundBody,
+  private async startWith(cover: Block[]): Promise<PageFlow> {
+    const flow = new PageFlow(
+      SPACE.endMargin + this.header.height + SPACE.beforeBlock,
       this.footerBottom - this.footer(1, 1, [UNPRINTABLE_NOTE]).height - SPACE.afterHeading,
     );
-  }
-
-  private async coverPages(blocks: Block[]): Promise<Page[]> {
-    const flow = this.newFlow();
     flow.bookmark({ title: 'Summary' });
-    for (const block of blocks) {
+    for (const block of cover) {
       if ('rows' in block) {
         await this.addTable(flow, block);
       } else {
@@ -83,7 +75,7 @@ class Layout {
         flow.place(box);
       }
     }
-    return flow.pages;
+    return flow;
   }
 
   /** Keeps the headings with the first row, and gives the number of the page that they are on. */

@@ -34,6 +34,7 @@ declare module 'pdfkit' {
       y: number,
       options: { lineBreak: false; baseline: 'alphabetic' },
     ): this;
+    widthOfString(text: string): number;
     rect(x: number, y: number, width: number, height: number): this;
     fill(): this;
     image(bytes: Uint8Array, x: number, y: number, options: { fit: [number, number] }): this;

@@ -1,6 +1,6 @@
 import PDFDocument from 'pdfkit';
 import { APP_NAME } from '../../../domain/disclaimers';
-import { pacer, progressBetween, type Job } from '../../../domain/progress';
+import { pacer, partOf, progressBetween, type Job } from '../../../domain/progress';
 import type { FilePath } from '../../../ports/files';
 import type { Services } from '../../../ports/platform';
 import { textsOf, type ReportDocument } from '../document';
@@ -21,6 +21,16 @@ export interface WrittenReport {
 
 const LAYOUT_SHARE = 0.2;
 
+/**
+ * pdfkit measures a string twice more each time it draws one, to align it and to move its cursor.
+ * The report places every line itself, so that work is skipped.
+ */
+class UnmeasuredDocument extends PDFDocument {
+  override widthOfString(): number {
+    return 0;
+  }
+}
+
 /** Writes the document a page at a time. On failure, part of the file may be left. */
 export async function writePdf(
   document: ReportDocument,
@@ -29,10 +39,9 @@ export async function writePdf(
   job: Job,
 ): Promise<WrittenReport> {
   const typesetter = new Typesetter(await FontSet.for(textsOf(document), fonts));
-  const layingOut = { ...job, onProgress: progressBetween(job.onProgress, 0, LAYOUT_SHARE) };
-  const pages = await layOut(document, typesetter, layingOut);
+  const pages = await layOut(document, typesetter, partOf(job, 0, LAYOUT_SHARE));
 
-  const pdf = new PDFDocument({
+  const pdf = new UnmeasuredDocument({
     size: [document.paper.width, document.paper.height],
     margin: 0,
     autoFirstPage: false,
