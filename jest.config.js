@@ -5,6 +5,7 @@ const untransformedPackages = [
   'p-limit',
   'yocto-queue',
   'uuid',
+  ...['pdfkit', 'fontkit', 'brotli', 'dfa', 'restructure', 'unicode-', 'linebreak', 'png-js'],
   'react-native',
   '@react-native',
   '@react-navigation',
@@ -23,14 +24,21 @@ const shared = {
   transformIgnorePatterns: [`/node_modules/(?!${untransformedPackages.join('|')})`],
 };
 
+/** Picks the builds of libraries that Metro picks, not those for Node. */
+const phoneBuilds = {
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+};
+
+const reportTests = ['<rootDir>/test/formats/report/', '<rootDir>/test/actions/report'];
+
 /** The phone adapters over their libraries' real JavaScript, with only native modules faked. */
 const phone = system => ({
   ...shared,
+  ...phoneBuilds,
   displayName: system,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: system, platforms: [system, 'native'] },
-  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
-  transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/test/native/fakes/install.js'],
   testMatch: ['<rootDir>/test/native/*.test.js'],
 });
@@ -42,7 +50,13 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/test/native/'],
+      testPathIgnorePatterns: ['<rootDir>/test/native/', ...reportTests],
+    },
+    {
+      ...shared,
+      ...phoneBuilds,
+      displayName: 'report',
+      testMatch: reportTests.map(start => `${start}*.test.js`),
     },
     phone('ios'),
     phone('android'),

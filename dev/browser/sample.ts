@@ -7,7 +7,10 @@ import { insertDataset } from '../sampleData/insertDataset';
 import { sampleStory } from '../sampleData/story';
 import { drawnPhotos } from './drawnPhotos';
 
-/** Reloads with `?sample=story`, or with a number of generated records. `&seed=N` fixes those. */
+/**
+ * Reloads with `?sample=story`, or with a number of generated records. `&seed=N` fixes those, and
+ * `&properties=N` says how many properties share them.
+ */
 export function requestSample(sample: 'story' | number): void {
   location.search = `sample=${sample}`;
 }
@@ -23,9 +26,10 @@ export async function loadRequestedSample(services: Services): Promise<void> {
   await context.storage.open();
   const records = Number(sample);
   const seed = Number(query.get('seed') ?? Date.now());
+  const properties = Number(query.get('properties') ?? propertiesFor(records));
   const today = currentDay(context.device);
   const dataset = records
-    ? generateDataset({ records, properties: propertiesFor(records), seed, today })
+    ? generateDataset({ records, properties, seed, today })
     : await sampleStory(context);
   await insertDataset(context, dataset);
   // The samples are past the free limits.
