@@ -2,8 +2,12 @@ export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** As SQLite, the phones, their zip library and browsers put it. */
+const FULL_STORAGE =
+  /disk is full|ENOSPC|no space left|(enough|out of) space|failed to write extracted|quota/i;
+
 export function showsFullStorage(error: unknown): boolean {
-  return /disk is full|ENOSPC|no space left|(enough|out of) space|quota/i.test(messageOf(error));
+  return FULL_STORAGE.test(messageOf(error));
 }
 
 /** What to tell the user about a fault. */

@@ -1,6 +1,7 @@
 import { launch } from '../../src/actions/launch';
 import { restoreBackup } from '../../src/actions/restore';
 import { changeSettings } from '../../src/actions/settings';
+import { explainFault } from '../../src/domain/errors';
 import { photoPath } from '../../src/domain/photo';
 import { backUp, QUIET_JOB, restore } from '../support/backups';
 import { startApp } from '../support/testApp';
@@ -68,6 +69,12 @@ test.each([
   const { photos } = await wholeState(app);
   expect(Object.values(photos)).toEqual(Object.values(backedUp.photos));
   expect(await app.photoFiles()).toHaveLength(4);
+});
+
+test('an iPhone that fills up while unpacking does not blame the file', async () => {
+  const unzip = () => Promise.reject(new Error('failed to write extracted file'));
+  const restoring = restore({ ...app, archive: { ...app.archive, unzip } }, zip);
+  expect(await restoring.catch(explainFault)).toMatch(/^Storage is full/);
 });
 
 test('a purchase that arrives during a restore is kept', async () => {
