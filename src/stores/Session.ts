@@ -38,7 +38,11 @@ export class Session {
       setDatabase: action,
     });
     alerts.synced.listen(health => this.reminders.noteAlertHealth(health));
-    storage.damageFound.listen(() => this.setDatabase({ status: 'problem', problem: 'damaged' }));
+    storage.damageFound.listen(() => {
+      this.setDatabase({ status: 'problem', problem: 'damaged' });
+      // A store whose query has failed throws when it is read, also by the screen that restores.
+      this.stopStores();
+    });
   }
 
   get isLoaded(): boolean {
