@@ -13,7 +13,7 @@ import type { Context } from './context';
 import { IncomingPhotos } from './incomingPhotos';
 
 export type RestoreOutcome =
-  { status: 'restored' | 'cancelled' } | { status: 'refused'; problem: BackupProblem };
+  { status: 'restored' | 'cancelled' } | { status: 'refused'; message: string };
 
 async function replaceWith(context: Context, backup: CheckedBackup, job: Job): Promise<void> {
   const { files } = context;
@@ -64,7 +64,7 @@ export async function restoreBackup(
       return { status: 'restored' };
     });
   } catch (error) {
-    if (error instanceof BackupProblem) return { status: 'refused', problem: error };
+    if (error instanceof BackupProblem) return { status: 'refused', message: error.message };
     throw error;
   }
 }

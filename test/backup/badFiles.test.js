@@ -22,11 +22,11 @@ beforeAll(async () => {
 /** Why the file is refused. The user must not have been asked, and nothing may have changed. */
 async function problemWith(content, { name, ...services } = {}) {
   const confirm = jest.fn();
-  const { problem } = await restore({ ...app, ...services }, content, { name, confirm });
+  const { message } = await restore({ ...app, ...services }, content, { name, confirm });
   expect(confirm).not.toHaveBeenCalled();
   expect(await storedBytes(app.phone)).toEqual(untouched);
   expect(await app.files.list('cache/work')).toEqual([]);
-  return problem.message;
+  return message;
 }
 
 const withFiles = files => pack({ ...unzipSync(zip), ...files });

@@ -59,10 +59,7 @@ const ACTIONS = {
     await commitImport(app, await previewImport(app, file, choices, QUIET_JOB), QUIET_JOB);
   },
 
-  'restoring a backup': async app => {
-    const { problem } = await restore(app, zip);
-    if (problem) throw problem;
-  },
+  'restoring a backup': app => restore(app, zip),
 };
 
 /** The state after a restart, which must have left no file that nothing needs. */

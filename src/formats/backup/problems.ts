@@ -19,17 +19,12 @@ const MESSAGES = {
   illFormed: 'This backup holds data that the app cannot use.',
 };
 
-export type ProblemKind = keyof typeof MESSAGES;
-
 // A detail can quote the file, and so be of any length.
 const MAX_DETAIL_LENGTH = 160;
 
 /** Why a file cannot serve as a backup, in words for the user. */
 export class BackupProblem extends Error {
-  constructor(
-    readonly kind: ProblemKind,
-    detail?: string,
-  ) {
+  constructor(kind: keyof typeof MESSAGES, detail?: string) {
     super(joined([MESSAGES[kind], detail && `(${detail.slice(0, MAX_DETAIL_LENGTH)})`], ' '));
   }
 }

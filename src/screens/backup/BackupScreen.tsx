@@ -9,12 +9,12 @@ import { describeLastBackup } from '../../domain/settings';
 import { useSession } from '../../stores/useSession';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { useStackNavigation } from '../navigation/routes';
 import { JobProgress } from '../shared/JobProgress';
 import { useJob } from '../shared/useJob';
-import { BackupHeading } from './BackupHeading';
 import { ReadyBackup } from './ReadyBackup';
 import { useRestore } from './useRestore';
 
@@ -45,7 +45,7 @@ export const BackupScreen = observer(function BackupScreen() {
 
   return (
     <Screen footer={footer()}>
-      <BackupHeading
+      <EmptyState
         icon={Archive}
         title={describeLastBackup(settings.values, settings.format)}
         message="Your records are only on this phone, and are left out of its cloud backup."

@@ -2,14 +2,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useState } from 'react';
 import { noteBackupSent, type Backup } from '../../actions/backup';
-import { totalOf } from '../../domain/records';
+import { inventoryTotals } from '../../domain/inventory';
 import { formatCount } from '../../domain/text';
 import { useSession } from '../../stores/useSession';
 import { RowGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ShareButtons } from '../shared/ShareButtons';
-import { BackupHeading } from './BackupHeading';
 import { MissingPhotosBanner } from './MissingPhotosBanner';
 
 const formatSize = (bytes: number) =>
@@ -18,7 +18,7 @@ const formatSize = (bytes: number) =>
 const UNSENT = {
   icon: FileArchive,
   title: 'Ready to save',
-  message: 'Now save or share the file to somewhere off this phone, such as a computer.',
+  message: 'Save or share the file, so that a copy exists off this phone.',
 };
 const SENT = {
   icon: CircleCheck,
@@ -36,12 +36,12 @@ export function ReadyBackup({ backup }: { backup: Backup }) {
   };
   return (
     <Screen footer={<ShareButtons file={backup.file} onSent={onSent} />}>
-      <BackupHeading {...(isSent ? SENT : UNSENT)} />
+      <EmptyState {...(isSent ? SENT : UNSENT)} />
       <MissingPhotosBanner count={summary.missingPhotos} />
       <RowGroup>
-        <Row label="Properties" value={formatCount(summary.properties)} />
-        <Row label="Records" value={formatCount(totalOf(summary.records))} />
-        <Row label="Photos" value={formatCount(summary.photos)} />
+        {Object.entries(inventoryTotals(summary)).map(([label, count]) => (
+          <Row key={label} label={label} value={formatCount(count)} />
+        ))}
         <Row label="File size" value={formatSize(backup.bytes)} />
       </RowGroup>
     </Screen>

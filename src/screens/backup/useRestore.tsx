@@ -15,7 +15,7 @@ export function useRestore(onRestored: () => void) {
 
   const confirm = async (backup: BackupSummary) => {
     const { storage } = context;
-    const current = storage.isDamaged ? 'damaged' : await takeInventory(storage.db);
+    const current = storage.isDamaged ? null : await takeInventory(storage.db);
     const answer = await sheets.show<boolean>('Restore this backup?', close => (
       <RestoreQuestion backup={backup} current={current} onAnswer={close} />
     ));
@@ -29,7 +29,7 @@ export function useRestore(onRestored: () => void) {
     if (outcome.status === 'refused') {
       void sheets.ask({
         title: 'This file cannot be restored',
-        message: `${outcome.problem.message}\n\nNothing on this phone was changed.`,
+        message: `${outcome.message}\n\nNothing on this phone was changed.`,
         answers: [{ label: 'OK', value: 'ok' }],
       });
     }
