@@ -6,6 +6,7 @@ import { stopReminder } from '../../src/actions/records';
 import { saveRoom } from '../../src/actions/rooms';
 import { changeSettings } from '../../src/actions/settings';
 import { backUp, restore } from '../support/backups';
+import { importFile } from '../support/spreadsheets';
 import { startApp } from '../support/testApp';
 import { furnish, wholeState } from '../support/wholeState';
 import { anyLog } from './anyLog';
@@ -89,4 +90,18 @@ test('a log that takes several parts keeps its order, and its links between part
   await restore(app, await backUp(old));
   const { alerts, ...expected } = await wholeState(old);
   expect(await wholeState(app)).toEqual({ ...expected, alerts: expect.any(Array) });
+});
+
+test('imported records come back too', async () => {
+  const app = await startApp();
+  const content = [
+    'Date,Property,Room,Pest,Product,Quantity,Cost,Repeat',
+    '2026-11-01,Sample barn,Loft,Mice,Sample Dust,1.5,$20,quarterly',
+    '2027-02-01,Sample barn,Loft,Mice,,,"€23,07",quarterly',
+  ].join('\n');
+  await importFile(app, content);
+  const before = await wholeState(app);
+  expect(before.records).toHaveLength(2);
+  await restore(app, await backUp(app));
+  expect(await wholeState(app)).toEqual(before);
 });

@@ -50,7 +50,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.card,
     backgroundColor: colors.ground,
   },
-  row: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+  row: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'baseline', gap: space.sm },
   label: { flex: 1 },
   count: { minWidth: '26%', textAlign: 'right' },
 }));

@@ -1,5 +1,6 @@
 import Database from 'lucide-react-native/icons/database';
 import { deleteAllData } from '../../actions/allData';
+import { APP_NAME } from '../../domain/disclaimers';
 import { explainFault } from '../../domain/errors';
 import type { DatabaseProblem } from '../../stores/Session';
 import { useSession } from '../../stores/useSession';
@@ -7,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { useSheets } from '../../ui/sheets/useSheets';
+import { Text } from '../../ui/Text';
 import { useRestore } from '../backup/useRestore';
 import { JobProgress } from '../shared/JobProgress';
 import { useAction } from '../shared/useAction';
@@ -51,6 +53,9 @@ export function DatabaseProblemScreen({ problem, error }: DatabaseProblem) {
   };
   return (
     <Screen>
+      <Text role="heading" variant="strong" centered>
+        {APP_NAME}
+      </Text>
       <EmptyState icon={Database} tone="danger" {...texts[problem]}>
         {problem === 'damaged' ? (
           <WaysOutOfDamage restart={restart} />
