@@ -9,9 +9,8 @@ import { erasePhone, resetPhone } from './phone';
 import { systemModules } from './system';
 import { RNZipArchive } from './zipArchive';
 
-// Hermes has neither.
+// Hermes has none.
 delete globalThis.crypto;
-delete globalThis.structuredClone;
 
 // Without this, react-native-get-random-values assumes a remote debugger and skips its module.
 globalThis.nativeCallSyncHook = () => {};
