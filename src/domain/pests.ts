@@ -21,9 +21,19 @@ export const PESTS = [
   'General pests',
 ];
 
-const LISTED = new Map(PESTS.map(pest => [fold(pest), pest]));
+const spellingOf = (name: string) => fold(name).replace(/[\s-]|s$/g, '');
 
-/** Gives a listed pest its listed spelling, and keeps any other as typed. */
+const LISTED = new Map([
+  ...PESTS.map(pest => [spellingOf(pest), pest] as const),
+  ...Object.entries({
+    cockroach: 'Cockroaches',
+    mosquito: 'Mosquitoes',
+    mouse: 'Mice',
+    fly: 'Flies',
+  }),
+]);
+
+/** Gives "termite" or "bedbugs" its listed spelling, and keeps an unlisted pest as typed. */
 export function pestNamed(text: string): string {
-  return LISTED.get(fold(text)) ?? text;
+  return LISTED.get(spellingOf(text)) ?? text;
 }
