@@ -13,6 +13,7 @@ import { pacer, partOf, type Job } from '../domain/progress';
 import type { NamedRecord } from '../domain/records';
 import type { Table } from '../formats/spreadsheet/columns/findTables';
 import { IMPORT_LIMITS, MEGABYTE } from '../formats/spreadsheet/limits';
+import type { Reading } from '../formats/spreadsheet/rows/readTables';
 import type { Question } from '../formats/spreadsheet/rows/RowReader';
 import { changeWithinLimits, type LimitReached, type Saved } from './changeData';
 import type { Context } from './context';
@@ -28,11 +29,8 @@ export type Picked =
   | { status: 'unreadable'; message: string }
   | { status: 'opened'; file: Spreadsheet; choices: ImportChoices };
 
-export interface ImportPreview extends ImportPlan {
-  leftOut: RowMessage[];
+export interface ImportPreview extends ImportPlan, Omit<Reading, 'rows' | 'questions'> {
   questions: Question[];
-  /** Whether the choice `keepsUnreadInNotes` makes a difference. */
-  hasUnread: boolean;
 }
 
 /** Step 1. Asks for a file, and proposes how to read it. */
@@ -85,20 +83,19 @@ export async function previewImport(
   const { readTables } = await import('../formats/spreadsheet');
   const phoneStyle = device.locale().decimalSeparator === '.' ? 'american' : 'european';
   const how = { ...choices, today: currentDay(device), phoneStyle } as const;
-  const reading = await readTables(file.tables, tables, how, partOf(job, 0, 0.8));
+  const { rows, ...reading } = await readTables(file.tables, tables, how, partOf(job, 0, 0.8));
 
-  const stored = await storedAround(storage.db, reading.rows, job);
+  const stored = await storedAround(storage.db, rows, job);
   const situation = { ...stored, now: currentTime(device), newId: () => device.newId() };
-  const plan = await planImport(reading.rows, situation, partOf(job, 0.8, 1));
+  const plan = await planImport(rows, situation, partOf(job, 0.8, 1));
 
   const inFileOrder = byFileOrder(file.tables);
   return {
+    ...reading,
     ...plan,
     problems: [...reading.problems, ...plan.problems].sort(inFileOrder),
     changes: [...reading.changes, ...plan.changes].sort(inFileOrder),
-    leftOut: reading.leftOut,
     questions: [...reading.questions.values()],
-    hasUnread: reading.hasUnread,
   };
 }
 

@@ -7,7 +7,7 @@ import type { ImportPlan } from './planImport';
 
 const MOST_NAMES = 6;
 
-function listNames(label: string, allNames: string[]): string {
+export function listNames(label: string, allNames: string[]): string {
   const names = [...new Set(allNames)];
   const more =
     names.length > MOST_NAMES ? ` and ${formatCount(names.length - MOST_NAMES)} more` : '';

@@ -68,7 +68,7 @@ export function ChooseFileStep({ onOpened }: Props) {
         />
         <Row
           icon={CopyCheck}
-          label="No doubles"
+          label="Nothing twice"
           detail="Import a file again, and only its new rows are added."
         />
       </RowGroup>

@@ -1,5 +1,5 @@
+import { View } from 'react-native';
 import { TextButton } from '../../ui/Button';
-import { Stack } from '../../ui/layout';
 import { RowLine } from '../../ui/Row';
 import { Hint, Text } from '../../ui/Text';
 
@@ -12,7 +12,7 @@ interface Props {
 
 export function StepHeading({ title, message, back }: Props) {
   return (
-    <Stack gap="xs">
+    <View>
       <RowLine>
         <Text role="heading" aria-level={2} variant="title">
           {title}
@@ -20,6 +20,6 @@ export function StepHeading({ title, message, back }: Props) {
         <TextButton {...back} />
       </RowLine>
       <Hint>{message}</Hint>
-    </Stack>
+    </View>
   );
 }

@@ -150,11 +150,11 @@ describe('workbooks', () => {
     ]);
   });
 
-  test('every sheet with dates is read, and the others are listed', async () => {
+  test('every sheet that is a log is read, and the others are listed', async () => {
     const file = workbook({
       Contacts: [
-        ['Company', 'Phone'],
-        ['Sample Pest Co.', '555-0100'],
+        ['Company', 'Customer since'],
+        ['Sample Pest Co.', day],
       ],
       Visits: ROWS,
       Sightings: [

@@ -239,6 +239,15 @@ test.each([
   expect((await firstRecord({ Room: text })).roomNames).toEqual(names);
 });
 
+test.each([
+  ['termite', 'Termites'],
+  ['BEDBUGS', 'Bed bugs'],
+  ['Mouse', 'Mice'],
+  ['Silverfish', 'Silverfish'],
+])('the pest %j is %s', async (text, pestType) => {
+  expect((await firstRecord({ Pest: text })).pestType).toBe(pestType);
+});
+
 test.each(['N/A', 'n/a', '-', '—', ' '])('%j stands for no value', async text => {
   const record = await firstRecord({
     Product: text,

@@ -56,7 +56,6 @@ function meaningOf(column: Candidate, index: number, all: Candidate[]): Field | 
 
 /** Of columns that mean the same field, the best named one and those that can stand beside it. */
 function winners(field: Field, rivals: Candidate[]): Candidate[] {
-  if (field === 'notes') return rivals;
   const filled = rivals.filter(rival => rival.values.length > 0);
   const best = maxBy(filled.length > 0 ? filled : rivals, rival => -rival.rank);
   return rivals.filter(rival => (FIELDS[field].repeats ? rival.key === best?.key : rival === best));

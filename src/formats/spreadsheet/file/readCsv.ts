@@ -12,6 +12,9 @@ const NOT_UTF8 =
 // papaparse takes quadratic time over quoted text, so it gets a few lines at a time.
 const STRETCH = 4096;
 
+// Empty cells count toward no limit, as long as a spreadsheet could have written them.
+const LARGEST_SHEET = { rows: 1_048_576, columns: 16_384 };
+
 interface RawRow {
   cells: string[];
   /** The text that it was read from, with its line end. */
@@ -58,6 +61,7 @@ export async function readCsv(fileText: string, job: Job): Promise<Sheet> {
   let stretch = STRETCH;
 
   const take = (cells: string[], source: string, fault?: string) => {
+    if (cells.length > LARGEST_SHEET.columns) throw overLimit('columns');
     if (cells.some(isFilled)) {
       rows.push({ line, cells, fault: source.includes('\ufffd') ? NOT_UTF8 : fault });
     }
@@ -79,7 +83,7 @@ export async function readCsv(fileText: string, job: Job): Promise<Sheet> {
         take(firstLine.split(separator), firstLine, STRAY_QUOTE);
       }
     }
-    if (rows.length > IMPORT_LIMITS.rows) throw overLimit('rows');
+    if (rows.length > IMPORT_LIMITS.rows || line > 2 * LARGEST_SHEET.rows) throw overLimit('rows');
     job.onProgress(offset / text.length);
     await pace();
   }

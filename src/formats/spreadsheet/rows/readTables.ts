@@ -17,6 +17,8 @@ export interface Reading {
   problems: RowMessage[];
   /** Columns, and rows that are no records. */
   leftOut: RowMessage[];
+  /** The names of the columns and tables among those. */
+  leftOutNames: string[];
   changes: RowMessage[];
   questions: Map<Topic, Question>;
   /** Whether `keepsUnreadInNotes` makes a difference. */
@@ -25,15 +27,20 @@ export interface Reading {
 
 const summarize = (row: Row) => excerpt(row.cells.filter(isFilled).map(textOf).join(' · '));
 
+function unusedColumns({ columns }: Table, choices: TableChoices) {
+  const fields = importedFields(choices);
+  return columns.filter((column, position) => column.hasValues && !fields[position]);
+}
+
 function describeSurroundings(table: Table, choices: TableChoices): RowMessage[] {
-  const { name: sheet, header, above, columns, rows } = table;
+  const { name: sheet, header, above, rows } = table;
   const line = (header ?? rows[0])?.line ?? 1;
   if (!choices.included) {
     return [
       { sheet, line, message: `A table of ${counted(rows.length, 'row')} that is not imported.` },
     ];
   }
-  const fields = importedFields(choices);
+
   return [
     ...above.map(row => ({
       sheet,
@@ -41,14 +48,12 @@ function describeSurroundings(table: Table, choices: TableChoices): RowMessage[]
       message: 'Above the header.',
       text: summarize(row),
     })),
-    ...columns
-      .filter((column, position) => column.hasValues && !fields[position])
-      .map(({ name, example }) => ({
-        sheet,
-        line,
-        message: `The column “${name}” is not imported.`,
-        text: example,
-      })),
+    ...unusedColumns(table, choices).map(({ name, example }) => ({
+      sheet,
+      line,
+      message: `The column “${name}” is not imported.`,
+      text: `Its first value is “${example}”.`,
+    })),
   ];
 }
 
@@ -103,6 +108,7 @@ export async function readTables(
     rows: [],
     problems: [],
     leftOut: [],
+    leftOutNames: [],
     changes: [],
     questions: new Map(),
     hasUnread: false,
@@ -114,6 +120,8 @@ export async function readTables(
     if (!tableChoices) throw new Error('Every table needs its choices.');
     const share = partOf(job, done / total, (done += table.rows.length) / total);
     reading.leftOut.push(...describeSurroundings(table, tableChoices));
+    const unused = tableChoices.included ? unusedColumns(table, tableChoices) : [table];
+    reading.leftOutNames.push(...unused.map(({ name }) => name || 'another table'));
     if (tableChoices.included) await readRows(table, tableChoices, context, reading, share);
   }
   return reading;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { describeOrigin, type RowMessage } from '../../../domain/importing/incoming';
 import type { NamedRecord } from '../../../domain/records';
-import { joined } from '../../../domain/text';
 import { GroupedList } from '../../../ui/GroupedList';
 import { RowFrame } from '../../../ui/Row';
 import { Hint, Text } from '../../../ui/Text';
@@ -15,10 +14,13 @@ export const messageItems = (group: string, rows: RowMessage[]): Item[] =>
 function MessageRow({ row }: { row: RowMessage }) {
   return (
     <RowFrame>
+      <Text variant="strong">{describeOrigin(row)}</Text>
       <Text variant="secondary">{row.message}</Text>
-      <Text variant="caption" color="muted" numberOfLines={2}>
-        {joined([describeOrigin(row), row.text], ': ')}
-      </Text>
+      {row.text ? (
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {row.text}
+        </Text>
+      ) : null}
     </RowFrame>
   );
 }

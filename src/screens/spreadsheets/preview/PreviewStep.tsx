@@ -45,7 +45,7 @@ const listsOf = (preview: ImportPreview) => ({
     ...messageItems('Imported with a change', preview.changes),
   ],
   leftOut: [
-    ...messageItems('Not records', preview.leftOut),
+    ...messageItems('', preview.leftOut),
     ...messageItems('Already in the app', preview.duplicates),
   ],
 });
@@ -80,7 +80,7 @@ export function PreviewStep({
   function footer() {
     if (reading.busy) return <JobProgress label="Reading the rows" {...reading} />;
     if (importing.busy) return <JobProgress label="Importing" {...importing} />;
-    if (isAsking) return null;
+    if (isAsking) return <Hint centered>Answer above to see the records.</Hint>;
     if (records.length === 0) return <Hint centered>There is nothing new to import.</Hint>;
     return (
       <>

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ImportPreview } from '../../../actions/importSpreadsheet';
-import { describePlan } from '../../../domain/importing/describePlan';
+import { describePlan, listNames } from '../../../domain/importing/describePlan';
 import { useSession } from '../../../stores/useSession';
 import { Card } from '../../../ui/Card';
 import { Stack } from '../../../ui/layout';
@@ -13,6 +13,7 @@ export const PreviewSummary = observer(function PreviewSummary({
   preview: ImportPreview;
 }) {
   const { headline, details } = describePlan(preview, useSession().settings.format);
+  const leftOut = listNames('Not imported', preview.leftOutNames);
   return (
     <Card>
       <Stack gap="xs">
@@ -20,6 +21,7 @@ export const PreviewSummary = observer(function PreviewSummary({
         {details.map(detail => (
           <Hint key={detail}>{detail}</Hint>
         ))}
+        {leftOut !== '' && <Hint color="warning">{leftOut}</Hint>}
       </Stack>
     </Card>
   );
