@@ -127,7 +127,8 @@ export class AppDriver {
     const started = this.page.waitForEvent('download');
     await this.tap(button);
     const download = await started;
-    return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+    const buffer = await readFile(await download.path());
+    return { name: download.suggestedFilename(), mimeType: 'application/octet-stream', buffer };
   }
 
   /** Changes what the dev panel would. */

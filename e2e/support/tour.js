@@ -1,3 +1,8 @@
+const LOG = `Date,Property,Room,Pest,Product,Cost
+1/15/2026,Sample cabin,Attic,Mice,Sample Bait,$40
+6/20/2026,Sample cabin,Exterior,Wasps,Sample Spray,$15
+last fall,Sample cabin,Attic,Mice,Sample Bait,$40`;
+
 /** Visits the screens and sheets of the sample data, and calls `look(name)` at each. */
 export async function tour(app, look) {
   const show = async (name, landmark) => {
@@ -66,5 +71,36 @@ export async function tour(app, look) {
   await show('settings', 'Preferences');
   await app.tap(/^Currency/);
   await show('currencies', /Euro/);
-  await app.tap('Close');
+  await app.tap('Close', 'Delete all data');
+  await show('delete-all', 'Back up first');
+
+  await app.tap('Back up first');
+  await show('backup', 'Create backup');
+  await app.tap('Create backup');
+  await show('backup-ready', 'Share');
+  await app.pick('Restore from a file', await app.receive('Save'));
+  await show('restore', 'Restore');
+  await app.tap('Cancel');
+
+  await app.goTo('Settings');
+  await app.tap('Export CSV', 'Create CSV');
+  await show('export', 'Share');
+  await app.tap('Back', 'Import spreadsheet');
+  await show('import', 'Choose file');
+  await app.pick('Choose file', {
+    name: 'log.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(LOG),
+  });
+  await show('import-columns', 'Preview');
+  await app.tap('Preview');
+  await show('import-preview', 'Import 2 records');
+  await app.tap('Import 2 records');
+  await show('import-done', '2 records imported');
+
+  await app.openProperty();
+  await app.tap('More actions', 'Export PDF');
+  await show('report', 'Termites');
+  await app.tap('Create PDF');
+  await show('report-ready', 'Share');
 }
