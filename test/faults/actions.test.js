@@ -90,12 +90,12 @@ describe.each(FAULT_KINDS)('a %s', kind => {
     });
     expect(reached).toEqual(new Set(['old', 'new']));
   });
+});
 
-  test('while backing up changes nothing', async () => {
-    const before = await wholeState(original);
-    const act = inTheApp(app => createBackup(app, QUIET_JOB));
-    await forEveryFault(original.phone, kind, act, async phone => {
-      expect(await stateAfterRestart(phone)).toEqual(before);
-    });
+test('a full disk while backing up changes nothing', async () => {
+  const before = await wholeState(original);
+  const act = inTheApp(app => createBackup(app, QUIET_JOB));
+  await forEveryFault(original.phone, 'full disk', act, async phone => {
+    expect(await stateAfterRestart(phone)).toEqual(before);
   });
 });

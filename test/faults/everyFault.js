@@ -4,6 +4,9 @@ import { testPhone } from '../support/testPhone';
 import { storedBytes } from '../support/wholeState';
 import { injectFault } from './injectFault';
 
+// One test launches the app hundreds of times, and a busy machine must not fail it.
+jest.setTimeout(300_000);
+
 /** A phone with the same storage and alerts. Every copy makes the same new ids. */
 export async function copyOf(original) {
   const phone = testPhone();
