@@ -12,8 +12,7 @@ const emptyImportMeta = ({ types }) => ({
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // React Native's preset leaves out `export * as name`, which some libraries are published with.
-  plugins: [emptyImportMeta, '@babel/plugin-transform-export-namespace-from'],
+  plugins: [emptyImportMeta],
   // Metro handles `import()` itself. Jest needs it turned into `require`.
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };
