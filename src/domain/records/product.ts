@@ -57,12 +57,14 @@ export function describeQuantity({ quantity, unit }: Product, format: Formatter)
 }
 
 export function productFacts(products: Product[], format: Formatter): Fact[] {
-  return products.flatMap((product, index): Fact[] => [
-    products.length > 1
-      ? [`Product ${index + 1}`, product.product ?? 'Unnamed']
-      : ['Product', product.product],
-    ['Brand', product.brand],
-    ['EPA registration number', product.registrationNo],
-    ['Quantity', describeQuantity(product, format)],
-  ]);
+  return products.flatMap((product, index): Fact[] => {
+    const number = products.length > 1 ? ` ${index + 1}` : '';
+    const ofProduct = number && `, product${number}`;
+    return [
+      [`Product${number}`, product.product],
+      [`Brand${ofProduct}`, product.brand],
+      [`EPA registration number${ofProduct}`, product.registrationNo],
+      [`Quantity${ofProduct}`, describeQuantity(product, format)],
+    ];
+  });
 }

@@ -12,12 +12,15 @@ import { useStackNavigation } from '../navigation/routes';
 import { AdBanner } from '../premium/AdBanner';
 import { useOpenForm } from '../records/form/useOpenForm';
 import { PropertyChip } from '../shared/PropertyChip';
+import { AlertHealthBanner } from './AlertHealthBanner';
+import { BackupNudge } from './BackupNudge';
 import { CountTiles } from './CountTiles';
-import { DashboardBanners } from './DashboardBanners';
 import { DueSections } from './DueSections';
+import { UnusedAppBanner } from './UnusedAppBanner';
 
 export const DashboardScreen = observer(function DashboardScreen() {
-  const { properties, reminders } = useSession();
+  const { platform, properties, reminders } = useSession();
+  const { openUnusedAppSettings } = platform.device;
   const navigation = useStackNavigation();
   const openForm = useOpenForm();
   const dashboard = reminders.dashboard.value;
@@ -61,7 +64,9 @@ export const DashboardScreen = observer(function DashboardScreen() {
             </Inline>
           )}
           {dashboard && <CountTiles counts={dashboard.counts} />}
-          <DashboardBanners />
+          <AlertHealthBanner />
+          {openUnusedAppSettings && <UnusedAppBanner open={openUnusedAppSettings} />}
+          {hasProperties && <BackupNudge />}
         </Stack>
         {hasProperties ? (
           <DueSections />

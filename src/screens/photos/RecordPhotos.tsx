@@ -18,7 +18,7 @@ export function RecordPhotos({ record }: { record: LogRecord }) {
       )}
       {others.length > 0 && (
         <Section title="Photos">
-          <PhotoGrid photos={others} columns={3} onPress={open} />
+          <PhotoGrid photos={others} columns={others.length > 2 ? 3 : 2} onPress={open} />
         </Section>
       )}
     </>

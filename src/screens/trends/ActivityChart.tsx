@@ -68,7 +68,8 @@ const useStyles = themedStyles(colors => ({
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', gap: space.xs },
   plot: {
-    height: PLOT_HEIGHT + 20,
+    flexGrow: 1,
+    minHeight: space.lg,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -16,7 +16,7 @@ import { RecordPhotos } from '../../photos/RecordPhotos';
 import { useOpenForm } from '../form/useOpenForm';
 import { RecordFacts } from './RecordFacts';
 import { RecordHeading } from './RecordHeading';
-import { SeriesLinks } from './SeriesLinks';
+import { Predecessors, Successor } from './SeriesLinks';
 import { useRecordActions } from './useRecordActions';
 
 const RecordDetail = observer(function RecordDetail({ record }: { record: NamedRecord }) {
@@ -31,9 +31,10 @@ const RecordDetail = observer(function RecordDetail({ record }: { record: NamedR
   return (
     <Screen footer={main && <Button {...main} />}>
       <RecordHeading record={record} today={clock.today} format={settings.format} />
+      <Successor record={record} />
       <RecordPhotos record={record} />
       <RecordFacts record={record} format={settings.format} />
-      <SeriesLinks record={record} />
+      <Predecessors record={record} />
       <RowGroup>
         {others.map(action => (
           <ActionRow key={action.label} {...action} />
