@@ -3,31 +3,8 @@ import { FIELDS } from '../../../domain/importing/fields';
 import { PESTS } from '../../../domain/pests';
 import { DEFAULT_ROOMS } from '../../../domain/room';
 import { useSession } from '../../../stores/useSession';
-import { Button } from '../../../ui/Button';
-import { TextField } from '../../../ui/form/TextField';
-import { SheetBody } from '../../../ui/sheets/SheetBody';
 import { useSheets } from '../../../ui/sheets/useSheets';
-import { useSchemaForm } from '../../shared/useSchemaForm';
-
-function NameForm({ onDone }: { onDone: (name: string) => void }) {
-  const { form, submit } = useSchemaForm({
-    schema: givenValueSchema,
-    initial: { name: '' },
-    save: async ({ name }) => void onDone(name.trim()),
-  });
-  return (
-    <SheetBody>
-      <TextField
-        control={form.control}
-        name="name"
-        label="Name"
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      <Button label="Use this name" onPress={submit} />
-    </SheetBody>
-  );
-}
+import { NameForm } from '../../shared/NameForm';
 
 /** Gives the chosen or typed name, an empty one to take it back, or undefined if dismissed. */
 export function useGivenValueSheet(sheetName: string) {
@@ -52,6 +29,14 @@ export function useGivenValueSheet(sheetName: string) {
       current: { value: current },
     });
     if (chosen?.value !== null) return chosen?.value;
-    return sheets.show<string>(title, close => <NameForm onDone={close} />);
+    return sheets.show<string>(title, close => (
+      <NameForm
+        label="Name"
+        submitLabel="Use this name"
+        schema={givenValueSchema}
+        initial={{ name: '' }}
+        save={async ({ name }) => void close(name.trim())}
+      />
+    ));
   };
 }
