@@ -7,7 +7,7 @@ import { setSuccessors } from '../db/spreadsheets';
 import { chunks } from '../domain/collections';
 import type { ImportChoices } from '../domain/importing/choices';
 import type { ImportedType } from '../domain/importing/fields';
-import { byFileOrder, nameKey, type Incoming, type RowMessage } from '../domain/importing/incoming';
+import { byFileOrder, nameKey, type Incoming } from '../domain/importing/incoming';
 import { planImport, type ImportPlan } from '../domain/importing/planImport';
 import { pacer, partOf, type Job } from '../domain/progress';
 import type { NamedRecord } from '../domain/records';

@@ -25,6 +25,13 @@ export async function previewOf(app, content, { name, table, ...changes } = {}) 
   return previewImport(app, file, { ...choices, tables, ...changes }, job);
 }
 
+/** Previews `rows`, which must all be readable. */
+export async function firstRecord(app, ...rows) {
+  const { records, problems } = await previewOf(app, csvOf(...rows));
+  expect(problems).toEqual([]);
+  return records[0];
+}
+
 export async function importFile(app, content, options) {
   const preview = await previewOf(app, content, options);
   expect(await commitImport(app, preview, job)).toEqual({ status: 'saved' });

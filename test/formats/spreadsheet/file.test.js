@@ -55,10 +55,12 @@ test('lists titles, repeated headers, totals and footnotes as left out', async (
     SECOND,
     ',,,,$205.50',
     'Call first, the gate sticks',
+    'Last updated 3/14/2025',
+    'Printed:,3/15/2025',
   );
   const { records, problems, leftOut } = await previewOf(app, file);
   expect([records.length, problems]).toEqual([2, []]);
-  expect(linesOf(leftOut)).toEqual([1, 5, 6, 8, 9]);
+  expect(linesOf(leftOut)).toEqual([1, 5, 6, 8, 9, 10, 11]);
 });
 
 test('a row without a date is a problem, even if it mentions a total', async () => {

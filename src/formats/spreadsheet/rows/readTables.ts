@@ -71,7 +71,7 @@ async function readRows(
     separator: table.separator,
     questions: reading.questions,
   };
-  const shapes = rowShapes(table, layout);
+  const shapes = rowShapes(table, layout, context.today);
   const fillDown = fillerDown(layout, choices.fillsDown);
   let hasToldOfTimes = false;
 
