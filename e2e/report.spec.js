@@ -75,7 +75,7 @@ test('a phone photo and other scripts print, and what cannot is named first', as
   await app.tap('More actions', 'Export PDF');
   await app.role('switch', 'Photo appendix').click();
   await app.tap('Create PDF');
-  await expect(app.text(/mark .*\sשלום/)).toBeVisible();
+  await expect(app.text(/can only mark:\sשלום/)).toBeVisible();
 
   const { buffer } = await app.receive('Share');
   const { pages } = readPdf(buffer);

@@ -3,7 +3,7 @@ import FileArchive from 'lucide-react-native/icons/file-archive';
 import { useState } from 'react';
 import { noteBackupSent, type Backup } from '../../actions/backup';
 import { inventoryTotals } from '../../domain/inventory';
-import { formatCount } from '../../domain/text';
+import { formatCount, formatSize } from '../../domain/text';
 import { useSession } from '../../stores/useSession';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -11,9 +11,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ShareButtons } from '../shared/ShareButtons';
 import { MissingPhotosBanner } from './MissingPhotosBanner';
-
-const formatSize = (bytes: number) =>
-  bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} KB` : `${formatCount(Math.round(bytes / 1e6))} MB`;
 
 const UNSENT = {
   icon: FileArchive,

@@ -17,7 +17,7 @@ function describeUnprintable(words: string[]): string {
   const more = words.length - WORDS_NAMED;
   return joined(
     [
-      'The PDF shows a mark in place of each character that it lacks in:',
+      'These words have characters that the PDF can only mark:',
       words.slice(0, WORDS_NAMED).join(' '),
       more > 0 && `and ${counted(more, 'more word')}`,
     ],

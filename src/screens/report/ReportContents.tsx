@@ -11,14 +11,19 @@ import { Card, Section } from '../../ui/Card';
 import { Columns } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 
-function Count({ label, count = 0 }: { label: string; count?: number }) {
+interface CountProps {
+  noun: { label: string; plural: string };
+  count?: number;
+}
+
+function Count({ noun, count = 0 }: CountProps) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${formatCount(count)}`}>
+    <View accessible role="group" aria-label={`${noun.plural}: ${formatCount(count)}`}>
       <Text variant="title" color={count > 0 ? 'accent' : 'muted'}>
         {formatCount(count)}
       </Text>
       <Text variant="caption" color="muted">
-        {label}
+        {count === 1 ? noun.label : noun.plural}
       </Text>
     </View>
   );
@@ -42,9 +47,9 @@ export function ReportContents(scope: ReportScope) {
       <Card>
         <Columns minWidth={76}>
           {RECORD_TYPES.map(type => (
-            <Count key={type} label={KINDS[type].plural} count={contents.records[type]} />
+            <Count key={type} noun={KINDS[type]} count={contents.records[type]} />
           ))}
-          <Count label="Photos" count={contents.photos} />
+          <Count noun={{ label: 'Photo', plural: 'Photos' }} count={contents.photos} />
         </Columns>
         <Hint aria-live="polite">
           {isPartial(scope)

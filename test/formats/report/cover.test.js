@@ -1,3 +1,4 @@
+import { changeSettings } from '../../../src/actions/settings';
 import { NON_GOVERNMENT_NOTICE } from '../../../src/domain/disclaimers';
 import { printed } from '../../support/reports';
 import { startApp } from '../../support/testApp';
@@ -23,6 +24,11 @@ test('an empty report is one page that says what it is', async () => {
   expect(cover).toContain(NON_GOVERNMENT_NOTICE);
   expect(cover).toContain('Termite cover now None recorded');
   expect(cover).not.toMatch(/partial|4711/i);
+});
+
+test('dates in figures come with their order', async () => {
+  await changeSettings(app, { dateFormat: 'dd/MM/yyyy' });
+  expect((await printed(app)).cover).toMatch(/27\/03\/2027.*Dates are written as DD\/MM\/YYYY/);
 });
 
 test('a filtered report says so on every page', async () => {

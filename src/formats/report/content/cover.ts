@@ -43,13 +43,21 @@ function describePeriod({ options: { from, to } }: Report, { format }: Voice): s
 function scopeTable(report: Report, voice: Voice): Table {
   const { pests, withoutCosts } = report.options;
   const [first] = report.records;
+  // Another reader may take 03/04 for another day.
+  const dateKey =
+    /^(dd|MM)\W/.test(voice.dateFormat) &&
+    `Dates are written as ${voice.dateFormat.toUpperCase()}.`;
   const periodNote = hasPeriod(report.options)
     ? 'A contract is included if any of its term falls in this period.'
-    : first && `The earliest record is dated ${voice.format.day(first.date)}.`;
+    : first && `The earliest record in this report is dated ${voice.format.day(first.date)}.`;
   return {
     columns: FACT_COLUMNS,
     rows: [
-      fact('Generated', say(`${voice.format.moment(report.generatedAt)}, with ${APP_NAME}`)),
+      fact(
+        'Generated',
+        say(`${voice.format.moment(report.generatedAt)}, with ${APP_NAME}`),
+        say(dateKey, 'small'),
+      ),
       fact('Period', say(describePeriod(report, voice)), say(periodNote, 'small')),
       pests.length > 0
         ? fact('Pests', say(`Only ${pests.join(', ')}`), say(UNNAMED_PEST_RULE, 'small'))

@@ -23,7 +23,7 @@ export function describeReport(
   // The report is in English. Other languages write amounts in digits and signs that it cannot print.
   const languageTag = joined(['en', locale.country], '-');
   const format = createFormatter(dateFormat, { ...locale, languageTag });
-  const voice = { format, today: dayOf(generatedAt) };
+  const voice = { format, dateFormat, today: dayOf(generatedAt) };
   const kind = isPartial(options) ? 'Partial pest history' : 'Pest history';
   const sections = [
     ...(options.byDate ? [byDateSection(records, voice)] : []),
