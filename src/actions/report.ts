@@ -23,7 +23,7 @@ export interface BuiltReport extends WrittenReport {
 
 const READING_SHARE = 0.1;
 
-export async function readReport(
+async function readReport(
   { storage: { db }, device }: Context,
   options: Required<ReportOptions>,
   job: Job,
@@ -53,6 +53,14 @@ export async function readReport(
   };
 }
 
+/** What the report says. The records themselves are let go before the pages are laid out. */
+export async function readDocument(context: Context, options: Required<ReportOptions>, job: Job) {
+  const { describeReport } = await import('../formats/report');
+  const { dateFormat } = await currentSettings(context.storage.db, context.device);
+  const report = await readReport(context, options, job);
+  return describeReport(report, dateFormat, context.device.locale());
+}
+
 /** Writes the PDF for Share or Save. A build that fails or is cancelled throws and leaves no file. */
 export async function buildReport(
   context: Context,
@@ -60,15 +68,14 @@ export async function buildReport(
   job: Job,
 ): Promise<BuiltReport | Invalid | { status: 'locked' }> {
   const { storage, device, files, fonts } = context;
-  const { isPremium, dateFormat } = await currentSettings(storage.db, device);
+  const { isPremium } = await currentSettings(storage.db, device);
   if (!isPremium) return { status: 'locked' };
   const checked = validate(reportSchema, options);
   if (!checked.ok) return { status: 'invalid', errors: checked.errors };
 
-  const report = await readReport(context, checked.value, partOf(job, 0, READING_SHARE));
-  const { describeReport, writePdf } = await import('../formats/report');
-  const document = describeReport(report, dateFormat, device.locale());
-  const path = exportPath(context, [report.property.name, document.kind], 'pdf');
+  const { writePdf } = await import('../formats/report');
+  const document = await readDocument(context, checked.value, partOf(job, 0, READING_SHARE));
+  const path = exportPath(context, [document.propertyName, document.kind], 'pdf');
   try {
     const written = await writePdf(document, path, { files, fonts }, partOf(job, READING_SHARE, 1));
     return { status: 'built', file: { path, mimeType: 'application/pdf' }, ...written };

@@ -39,17 +39,17 @@ export function ofType<Item extends LogRecord, Type extends RecordType>(
 
 const momentOf = (record: LogRecord) => (record.type === 'sighting' ? record.seenAt : record.date);
 
-/** Orders and numbers the records. Costs are dropped here, so that nothing later can print one. */
+/**
+ * Orders and numbers the records in place, since there may be thousands. Costs are dropped here, so
+ * that nothing later can print one.
+ */
 export function toReportRecords(records: NamedRecord[], { withoutCosts }: ReportOptions) {
   const counts: RecordCounts = {};
-  return [...records]
+  return records
     .sort((a, b) => compareText(momentOf(a), momentOf(b)))
     .map((record): ReportRecord => {
       const number = (counts[record.type] = (counts[record.type] ?? 0) + 1);
-      return {
-        ...record,
-        cost: withoutCosts ? null : record.cost,
-        reference: KINDS[record.type].label.charAt(0) + number,
-      };
+      if (withoutCosts) record.cost = null;
+      return Object.assign(record, { reference: KINDS[record.type].label.charAt(0) + number });
     });
 }

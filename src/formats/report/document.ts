@@ -10,8 +10,10 @@ export interface Paragraph {
   style: StyleName;
 }
 
+const NOTHING: Paragraph = { text: '', style: 'body' };
+
 export function say(text: string | null | undefined | false, style: StyleName = 'body'): Paragraph {
-  return { text: text || '', style };
+  return text ? { text, style } : NOTHING;
 }
 
 /** A photo, fitted into `width` by `height`, with its caption beside it. */
@@ -68,7 +70,7 @@ export interface Margin {
 export interface ReportDocument {
   /** Such as "Pest history". */
   kind: string;
-  title: string;
+  propertyName: string;
   createdAt: Timestamp;
   paper: Paper;
   cover: (pageOf: (section: Section) => number) => Block[];

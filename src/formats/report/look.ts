@@ -25,13 +25,14 @@ export const SPACE = {
   besidePhoto: 8,
 };
 
+// Plain black and grays print sharpest. They are also the shortest to write, on every row.
 export const COLORS = {
-  text: '#17201B',
-  muted: '#566059',
+  text: '#000000',
+  muted: '#666666',
   accent: '#1B5E43',
   danger: '#B3261E',
   warning: '#855400',
-  rule: '#CDD3CC',
+  rule: '#CCCCCC',
   neutralTint: '#F0F2EE',
   warningTint: '#FCF0D5',
 };

@@ -34,7 +34,7 @@ export function describeReport(
   const scope = joined([kind, options.withoutCosts && 'Without costs', format.day(voice.today)]);
   return {
     kind,
-    title: `${kind}: ${property.name}`,
+    propertyName: property.name,
     createdAt: generatedAt,
     paper: paperOf(locale.country),
     cover: coverOf(report, kind, sections, voice),

@@ -31,7 +31,8 @@ function append(line: Line, { runs, width, hasUnprintable }: Line): Line {
       last.text += run.text;
       last.width += run.width;
     } else {
-      line.runs.push({ text: run.text, face: run.face, width: run.width });
+      // `push` would reserve room for many runs in each of thousands of lines that have one.
+      line.runs = line.runs.concat({ text: run.text, face: run.face, width: run.width });
     }
   }
   line.width += width;

@@ -12,20 +12,13 @@ import { COLORS, SPACE, STYLES, type TextStyle } from '../look';
 import type { Run } from './FontSet';
 import type { Typesetter } from './Typesetter';
 
-interface Area {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
-
 /** One thing to draw. `y` counts from the top of its box, and in a placeholder from the photo's. */
-export type Mark = Area &
-  (
-    | { kind: 'text'; runs: Run[]; style: TextStyle }
-    | { kind: 'fill'; color: string }
-    | { kind: 'photo'; path: FilePath; placeholder: Mark[] }
-  );
+export type Mark = { x: number; y: number; height: number } & (
+  | { kind: 'text'; runs: Run[]; style: TextStyle }
+  | { kind: 'rule'; width: number }
+  | { kind: 'fill'; width: number; color: string }
+  | { kind: 'photo'; width: number; path: FilePath; placeholder: Mark[] }
+);
 
 /** A strip across the page's whole text width. */
 export interface Box {
@@ -40,7 +33,6 @@ export interface Slot {
   alignRight?: boolean;
 }
 
-const RULE_THICKNESS = 0.5;
 const MARGIN_RIGHT_WIDTH = { header: 190, footer: 80 };
 
 /** Measures the parts of a document into boxes of one width. */
@@ -52,10 +44,6 @@ export class BoxMaker {
 
   bar(height: number, color: string): Box {
     return { marks: [this.fill(0, height, color)], height };
-  }
-
-  rule(): Box {
-    return this.bar(RULE_THICKNESS, COLORS.rule);
   }
 
   passage({ paragraphs, tint }: Passage): Box {
@@ -90,7 +78,7 @@ export class BoxMaker {
 
   /** A plain rule, if the columns have no titles. */
   tableHead(columns: Column[]): Box {
-    if (!columns.some(column => column.title)) return this.rule();
+    if (!columns.some(column => column.title)) return { marks: [this.rule(0)], height: 0 };
     const marks: Mark[] = [];
     const titles = columns.map(column => [say(column.title, 'label')]);
     const height = this.writeCells(marks, titles, this.slots(columns), SPACE.cell) + SPACE.cell;
@@ -106,8 +94,12 @@ export class BoxMaker {
     if (figures?.length)
       y = this.placeFigures(marks, figures, below, y + SPACE.cell) + SPACE.belowCells;
     y += SPACE.cell;
-    marks.push(this.fill(y, RULE_THICKNESS, COLORS.rule));
-    return { marks, height: y + RULE_THICKNESS };
+    marks.push(this.rule(y));
+    return { marks, height: y };
+  }
+
+  private rule(y: number): Mark {
+    return { kind: 'rule', x: 0, y, width: this.width, height: 0 };
   }
 
   private fill(y: number, height: number, color: string): Mark {
@@ -122,9 +114,8 @@ export class BoxMaker {
       if (!paragraph.text) continue;
       const style = STYLES[paragraph.style];
       for (const line of this.typesetter.wrap(paragraph.text, style, slot.width)) {
-        const width = line.width * style.size;
-        const x = slot.alignRight ? slot.x + slot.width - width : slot.x;
-        marks.push({ kind: 'text', x, y, width, height: style.lineHeight, runs: line.runs, style });
+        const x = slot.alignRight ? slot.x + slot.width - line.width * style.size : slot.x;
+        marks.push({ kind: 'text', x, y, height: style.lineHeight, runs: line.runs, style });
         y += style.lineHeight;
       }
     }

@@ -4,11 +4,12 @@ import type { FilePath, Files } from '../../../ports/files';
 import type { Mark } from '../layout/boxes';
 import type { Face } from '../layout/FontSet';
 import type { Page } from '../layout/PageFlow';
-import { SPACE } from '../look';
+import { COLORS, SPACE } from '../look';
 
 // Fonts differ in height, so runs line up on the baseline and not on their tops.
 const ONE_LINE = { lineBreak: false, baseline: 'alphabetic' } as const;
 const BASELINE = 0.75;
+const RULE_THICKNESS = 0.5;
 
 /** Draws pages that are already laid out. */
 export class Painter {
@@ -23,7 +24,7 @@ export class Painter {
   ) {}
 
   async paint({ boxes, bookmarks }: Page): Promise<void> {
-    this.pdf.addPage();
+    this.pdf.addPage().lineWidth(RULE_THICKNESS).strokeColor(COLORS.rule);
     this.color = undefined;
     for (const { title, nested } of bookmarks) {
       if (nested) this.section?.addItem(title);
@@ -51,15 +52,21 @@ export class Painter {
 
   private draw(mark: Mark, top: number): void {
     let x = SPACE.sideMargin + mark.x;
-    if (mark.kind === 'fill') {
+    const y = top + mark.y;
+    if (mark.kind === 'rule') {
+      this.pdf
+        .moveTo(x, y)
+        .lineTo(x + mark.width, y)
+        .stroke();
+    } else if (mark.kind === 'fill') {
       this.useColor(mark.color);
-      this.pdf.rect(x, top + mark.y, mark.width, mark.height).fill();
+      this.pdf.rect(x, y, mark.width, mark.height).fill();
     } else if (mark.kind === 'text') {
       const { size, color } = mark.style;
       this.useColor(color);
       for (const run of mark.runs) {
         this.useFace(run.face);
-        this.pdf.fontSize(size).text(run.text, x, top + mark.y + mark.height * BASELINE, ONE_LINE);
+        this.pdf.fontSize(size).text(run.text, x, y + mark.height * BASELINE, ONE_LINE);
         x += run.width * size;
       }
     }

@@ -37,6 +37,11 @@ declare module 'pdfkit' {
     widthOfString(text: string): number;
     rect(x: number, y: number, width: number, height: number): this;
     fill(): this;
+    lineWidth(width: number): this;
+    strokeColor(color: string): this;
+    moveTo(x: number, y: number): this;
+    lineTo(x: number, y: number): this;
+    stroke(): this;
     image(bytes: Uint8Array, x: number, y: number, options: { fit: [number, number] }): this;
     end(): void;
   }

@@ -49,7 +49,11 @@ export async function writePdf(
     pdfVersion: '1.7',
     lang: 'en-US',
     displayTitle: true,
-    info: { Title: document.title, Creator: APP_NAME, CreationDate: new Date(document.createdAt) },
+    info: {
+      Title: `${document.kind}: ${document.propertyName}`,
+      Creator: APP_NAME,
+      CreationDate: new Date(document.createdAt),
+    },
   });
   const sink = new FileSink(files, path);
   pdf.on('data', chunk => sink.take(chunk));
