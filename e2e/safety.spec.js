@@ -44,3 +44,16 @@ test('the Dashboard warns of paused apps and of old changes in no backup, until 
     await expect(app.button('Dismiss')).toHaveCount(left);
   }
 });
+
+test('a share whose outcome is unknown counts as a backup only if the user says so', async ({
+  app,
+  page,
+}) => {
+  await app.startWithSample();
+  await page.evaluate(() => void (window.dev.platform.documents.share = async () => null));
+  await app.goTo('Settings');
+  await app.tap(/^Backup and restore/, 'Create backup', 'Share', 'Not yet');
+  await expect(app.text('Ready to save')).toBeVisible();
+  await app.tap('Share', 'Yes, it was sent');
+  await expect(app.text('Backup sent')).toBeVisible();
+});

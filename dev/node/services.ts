@@ -32,6 +32,8 @@ export function nodeServices(sqlite: Sqlite3Static, folder: string) {
     locale: () => US_LOCALE,
     onActiveChange: () => () => {},
     call: needsAPerson,
+    openAppSettings: needsAPerson,
+    pausesUnusedApps: false,
   };
   return {
     archive: zipArchive(files),

@@ -27,10 +27,14 @@ const wallClockFormat = memoize(
 );
 
 function offsetAt(instant: number, timeZone: string): number {
-  const numbers = wallClockFormat(timeZone).format(instant).match(/\d+/g)?.map(Number) ?? [];
-  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers;
-  // Some engines write the hour after midnight as 24.
-  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
+  const text = wallClockFormat(timeZone).format(instant);
+  const [month = 1, day = 1, year = 0, shownHour = 0, minute = 0] =
+    text.match(/\d+/g)?.map(Number) ?? [];
+  // An iPhone's 12-hour setting can override the format, and some engines write midnight as 24.
+  const hour = /[AP]M/.test(text)
+    ? (shownHour % 12) + (text.includes('PM') ? 12 : 0)
+    : shownHour % 24;
+  const wallClock = Date.UTC(year, month - 1, day, hour, minute);
   return wallClock - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 

@@ -33,8 +33,7 @@ export function phoneDevice(): Device {
     async call(phoneNumber) {
       await Linking.openURL(`tel:${dialString(phoneNumber)}`);
     },
-    // "Pause app activity if unused" is on the app's own page of the settings.
-    ...(Platform.OS === 'android' &&
-      Platform.Version >= ANDROID_12 && { openUnusedAppSettings: () => Linking.openSettings() }),
+    openAppSettings: () => Linking.openSettings(),
+    pausesUnusedApps: Platform.OS === 'android' && Platform.Version >= ANDROID_12,
   };
 }

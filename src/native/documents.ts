@@ -41,7 +41,7 @@ export const documents: Documents = {
     const url = uriOf(absolutePath(path));
     const { success } = await Share.open({ url, type: mimeType, failOnCancel: false });
     // Android reports a cancel whenever the receiving app returns no result, and most return none.
-    return success || Platform.OS === 'android';
+    return !success && Platform.OS === 'android' ? null : success;
   },
 
   async save({ path, mimeType }) {

@@ -10,6 +10,8 @@ export interface Device {
   /** Reports the app coming to the front (true) and leaving it (false). Returns how to stop. */
   onActiveChange(listener: (active: boolean) => void): () => void;
   call(phoneNumber: string): Promise<void>;
-  /** Present where the system stops the alarms of apps that go unused. Opens that setting. */
-  openUnusedAppSettings?: () => Promise<void>;
+  /** Opens this app's page of the system settings. */
+  openAppSettings(): Promise<void>;
+  /** Whether the system stops the alarms of apps that go unused, unless the user exempts them. */
+  readonly pausesUnusedApps: boolean;
 }

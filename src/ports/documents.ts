@@ -11,10 +11,10 @@ export interface Documents {
   /** Copies the chosen file to `to` and gives its name, or null if the user cancels. */
   pick(kind: 'backup' | 'spreadsheet', to: CachePath): Promise<string | null>;
   /**
-   * Opens the share sheet. The file must outlive the call. False if the user cancels, except on
-   * Android, which cannot tell.
+   * Opens the share sheet. The file must outlive the call. False if the user cancels, and null if
+   * the system cannot tell.
    */
-  share(file: OutgoingFile): Promise<boolean>;
+  share(file: OutgoingFile): Promise<boolean | null>;
   /** Saves a copy where the user chooses. False if the user cancels. */
   save(file: OutgoingFile): Promise<boolean>;
 }

@@ -4,6 +4,7 @@ import { radius, space, themedStyles, TYPE, useColors } from './theme';
 
 export interface Focusable {
   focus(): void;
+  isFocused(): boolean;
 }
 
 export interface TextBoxProps extends Omit<InputProps, 'ref' | 'label'> {
@@ -20,7 +21,7 @@ export function TextBox({ label, invalid, ref, onFocus, onBlur, ...props }: Text
   return (
     <Input
       {...props}
-      // The library types its ref as two incompatible things; the instance has `focus`.
+      // The library types its ref as two incompatible things; the instance is `Focusable`.
       ref={ref as never}
       aria-label={label}
       aria-invalid={invalid}

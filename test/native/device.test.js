@@ -41,7 +41,9 @@ test.each([
   expect(Linking.openURL).toHaveBeenCalledWith(url);
 });
 
-test('only Android has a setting for unused apps', async () => {
-  await phoneDevice().openUnusedAppSettings?.();
-  expect(Linking.openSettings).toHaveBeenCalledTimes(isIos ? 0 : 1);
+test('only Android pauses unused apps, and both open their settings', async () => {
+  const device = phoneDevice();
+  expect(device.pausesUnusedApps).toBe(!isIos);
+  await device.openAppSettings();
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });

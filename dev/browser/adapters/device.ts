@@ -55,8 +55,11 @@ export const browserDevice: Device = {
     };
   },
   call: async phoneNumber => void window.open(`tel:${encodeURIComponent(phoneNumber)}`, '_self'),
-  get openUnusedAppSettings() {
-    const exempt = async () => void (controls.pausesUnusedApps = false);
-    return controls.pausesUnusedApps ? exempt : undefined;
+  // Stands for a user who allows everything there.
+  async openAppSettings() {
+    Object.assign(controls, { allowsCamera: true, allowsGallery: true, pausesUnusedApps: false });
+  },
+  get pausesUnusedApps() {
+    return controls.pausesUnusedApps;
   },
 };

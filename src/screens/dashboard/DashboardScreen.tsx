@@ -20,7 +20,6 @@ import { UnusedAppBanner } from './UnusedAppBanner';
 
 export const DashboardScreen = observer(function DashboardScreen() {
   const { platform, properties, reminders } = useSession();
-  const { openUnusedAppSettings } = platform.device;
   const navigation = useStackNavigation();
   const openForm = useOpenForm();
   const dashboard = reminders.dashboard.value;
@@ -65,7 +64,7 @@ export const DashboardScreen = observer(function DashboardScreen() {
           )}
           {dashboard && <CountTiles counts={dashboard.counts} />}
           <AlertHealthBanner />
-          {openUnusedAppSettings && <UnusedAppBanner open={openUnusedAppSettings} />}
+          {platform.device.pausesUnusedApps && <UnusedAppBanner />}
           {hasProperties && <BackupNudge />}
         </Stack>
         {hasProperties ? (

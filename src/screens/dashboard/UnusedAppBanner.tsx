@@ -11,13 +11,11 @@ import { useChangeSettings } from '../shared/useChangeSettings';
 // Android pauses an app after about 90 days without use.
 const DISTANT_ALERT_DAYS = 75;
 
-export const UnusedAppBanner = observer(function UnusedAppBanner(props: {
-  open: () => Promise<void>;
-}) {
-  const { clock, settings } = useSession();
+export const UnusedAppBanner = observer(function UnusedAppBanner() {
+  const { platform, clock, settings } = useSession();
   const { today } = clock;
   const changeSettings = useChangeSettings();
-  const open = useAction('Settings did not open', props.open);
+  const open = useAction('Settings did not open', () => platform.device.openAppSettings());
   const hasDistantAlert = useLiveQuery(
     db => hasReminderAfter(db, addDays(today, DISTANT_ALERT_DAYS)),
     [today],

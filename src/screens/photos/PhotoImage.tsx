@@ -44,6 +44,7 @@ export function PhotoImage({ photo, copy, style }: Props) {
     <View style={style}>
       {uri && (
         <Image
+          accessible
           source={{ uri }}
           aria-label={describePhoto(photo)}
           resizeMode={copy === 'full' ? 'contain' : 'cover'}

@@ -49,15 +49,18 @@ export function PhotosField({ type, label = 'Photos' }: { type: RecordType; labe
   const whileAddingPhotos = useContext(WhileAddingPhotosContext);
   const showPhotoSheet = usePhotoSheet(type);
   const [lastSource, setLastSource] = useState<PhotoSource>();
-  const [problem, setProblem] = useState('');
+  const [lastPick, setLastPick] = useState<PhotosPicked>();
+  const problem = lastPick && lastSource && problemOf(lastPick, lastSource);
+  const openSettings = useAction('Settings did not open', () => context.device.openAppSettings());
   const limit = MAX_PHOTOS_PER_RECORD - photos.length;
 
   const add = useAction('Photo not added', (source: PhotoSource) =>
     whileAddingPhotos(async () => {
       setLastSource(source);
+      setLastPick(undefined);
       const outcome = await pickPhotos(context, { source, limit, tag: KINDS[type].photoTags[0] });
       if (outcome.status === 'picked') onChange([...getValues('photos'), ...outcome.photos]);
-      setProblem(problemOf(outcome, source));
+      setLastPick(outcome);
     }),
   );
   const adds = (source: PhotoSource) => ({
@@ -86,7 +89,18 @@ export function PhotosField({ type, label = 'Photos' }: { type: RecordType; labe
           <Button label="Gallery" icon={Images} variant="secondary" {...adds('gallery')} />
         </Columns>
       )}
-      {problem !== '' && <Banner tone="warning" icon={ImageOff} message={problem} />}
+      {problem ? (
+        <Banner
+          tone="warning"
+          icon={ImageOff}
+          message={problem}
+          action={
+            lastPick.status === 'denied'
+              ? { label: 'Open system settings', onPress: openSettings.run }
+              : undefined
+          }
+        />
+      ) : null}
     </Field>
   );
 }

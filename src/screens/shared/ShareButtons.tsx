@@ -4,6 +4,7 @@ import type { OutgoingFile } from '../../ports/documents';
 import { useSession } from '../../stores/useSession';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/layout';
+import { useSheets } from '../../ui/sheets/useSheets';
 import { useAction } from './useAction';
 
 interface Props {
@@ -12,12 +13,20 @@ interface Props {
   onSent?: () => Promise<void> | void;
 }
 
+const WAS_IT_SENT = {
+  title: 'Did you send the file?',
+  message: 'The phone does not tell this app whether sharing was finished.',
+  confirmLabel: 'Yes, it was sent',
+  cancelLabel: 'Not yet',
+};
+
 export function ShareButtons({ file, onSent }: Props) {
   const { documents, toasts } = useSession().platform;
+  const sheets = useSheets();
   const send = useAction('Not sent', async (way: 'share' | 'save') => {
-    if (!(await documents[way](file))) return;
-    if (way === 'save') toasts.show('File saved', 'done');
-    await onSent?.();
+    const wasSent = await documents[way](file);
+    if (wasSent && way === 'save') toasts.show('File saved', 'done');
+    if (onSent && (wasSent ?? (await sheets.confirm(WAS_IT_SENT)))) await onSent();
   });
   return (
     <Columns>

@@ -1,6 +1,6 @@
-import { useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
 import type { Control, FieldPathByValue, FieldValues, UseControllerReturn } from 'react-hook-form';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { RowLine } from '../Row';
 import { useReveal, type ViewHandle } from '../Screen';
 import { Text } from '../Text';
@@ -37,6 +37,14 @@ export function Field({ controller, label, hint, input, children }: Props) {
       if (error) AccessibilityInfo.announceForAccessibility(error);
     },
   }));
+
+  // The footer rises with the keyboard, and could cover the field that is being typed in.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => {
+      if (input?.current?.isFocused() && frame.current) reveal(frame.current);
+    });
+    return () => shown.remove();
+  }, [input, reveal]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
