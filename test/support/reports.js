@@ -3,6 +3,8 @@ import { generateDataset } from '../../dev/sampleData/generate';
 import { insertDataset } from '../../dev/sampleData/insertDataset';
 import { buildReport } from '../../src/actions/report';
 import { PHOTO_COPIES, photoPath } from '../../src/domain/photo';
+// Loaded here so that compiling pdfkit does not count against the first test's time limit.
+import '../../src/formats/report';
 import { readPdf } from './readPdf';
 
 /** Builds the report of the property added last. */

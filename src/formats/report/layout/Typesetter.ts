@@ -113,8 +113,9 @@ export class Typesetter {
     const run = this.fonts.measure(text, weight);
     if (run) return { runs: [run], width: run.width };
     const parts = [...text];
-    if (parts.length === 1)
+    if (parts.length === 1) {
       return { ...this.cluster(UNPRINTABLE_MARK, weight), hasUnprintable: true };
+    }
     return parts.map(part => this.cluster(part, weight)).reduce(append, emptyLine());
   }
 }
