@@ -36,10 +36,10 @@ type Reader = (
   siblings: Record<string, unknown>,
 ) => Parsed<unknown>;
 
-/** A text field that `read` turns into its value. Left blank, it has none. */
-function textField(read: Reader) {
+/** A text field, blank or not, that `read` turns into its value. */
+export function textField(read: Reader) {
   return Joi.string()
-    .empty(Joi.string().allow('').pattern(/^\s+$/))
+    .min(0)
     .custom((text: string, helpers) => {
       const [siblings] = helpers.state.ancestors as [Record<string, unknown>];
       const result = read(text, helpers.prefs.context as FormContext, siblings);
@@ -49,10 +49,14 @@ function textField(read: Reader) {
     });
 }
 
-export const optional = (read: Reader) => textField(read).default(null);
+function unlessBlank(read: Reader, whenBlank: Parsed<null>): Reader {
+  return (text, context, siblings) => (text.trim() ? read(text, context, siblings) : whenBlank);
+}
+
+export const optional = (read: Reader) => textField(unlessBlank(read, parsed(null))).default(null);
 
 export const required = (read: Reader, whenBlank: string) =>
-  textField(read).required().messages({ 'any.required': whenBlank });
+  textField(unlessBlank(read, refused(whenBlank))).required();
 
 export function readText(text: string, label: string, limit: number): Parsed<string> {
   // The phone's SQLite driver would silently cut the text at this character.

@@ -1,16 +1,15 @@
-import Joi from 'joi';
 import { dayOf } from '../clock';
 import type { Day } from '../day';
 import {
   choice,
-  optional,
   optionalText,
   readPastDay,
   required,
   requiredText,
   TEXT_LIMITS,
+  textField,
 } from '../fields';
-import { refused } from '../parsed';
+import { parsed, refused } from '../parsed';
 import { joined } from '../text';
 import { recordSchema, type RecordKind } from './base';
 import { optionalPest, optionalRooms } from './sharedFields';
@@ -59,13 +58,11 @@ export const notice: RecordKind<NoticeContent, NoticeForm> = {
     date: required(readPastDay, 'Choose a date.'),
     message: optionalText('What was said', TEXT_LIMITS.notes),
     reply: optionalText('Reply', TEXT_LIMITS.notes),
-    replyDate: optional((text, context, { date }) =>
-      typeof date === 'string' && text < date
+    replyDate: textField((text, context, { date, reply }) => {
+      if (!text) return reply ? refused('Choose the date of the reply.') : parsed(null);
+      return typeof date === 'string' && text < date
         ? refused('The reply cannot come before the notice.')
-        : readPastDay(text, context),
-    ).when('reply', {
-      is: Joi.string().required(),
-      then: Joi.required().messages({ 'any.required': 'Choose the date of the reply.' }),
+        : readPastDay(text, context);
     }),
     roomIds: optionalRooms,
     pestType: optionalPest,
