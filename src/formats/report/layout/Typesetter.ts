@@ -1,3 +1,4 @@
+import { cached } from '../../../domain/memoize';
 import type { TextStyle } from '../look';
 import type { Weight } from './fontFiles';
 import type { FontSet, Run } from './FontSet';
@@ -41,12 +42,6 @@ function append(line: Line, { runs, width, hasUnprintable }: Line): Line {
 }
 
 const emptyLine = (): Line => ({ runs: [], width: 0 });
-
-function cached<Key, Value>(cache: Map<Key, Value>, key: Key, create: () => Value): Value {
-  let value = cache.get(key);
-  if (value === undefined) cache.set(key, (value = create()));
-  return value;
-}
 
 /**
  * Breaks text into lines and each line into runs of one font. pdfkit's own wrapping knows only one

@@ -1,13 +1,13 @@
-import type PDFDocument from 'pdfkit';
 import type { Outline } from 'pdfkit';
+import { cached } from '../../../domain/memoize';
 import type { FilePath, Files } from '../../../ports/files';
 import type { Mark } from '../layout/boxes';
 import type { Face } from '../layout/FontSet';
 import type { Page } from '../layout/PageFlow';
 import { COLORS, SPACE } from '../look';
+import type { BatchedDocument } from './BatchedDocument';
+import { Pen } from './Pen';
 
-// Fonts differ in height, so runs line up on the baseline and not on their tops.
-const ONE_LINE = { lineBreak: false, baseline: 'alphabetic' } as const;
 const BASELINE = 0.75;
 const RULE_THICKNESS = 0.5;
 
@@ -15,17 +15,18 @@ const RULE_THICKNESS = 0.5;
 export class Painter {
   readonly missingPhotos = new Set<FilePath>();
   private section?: Outline;
-  private face?: Face;
+  private readonly pens = new Map<Face, Pen>();
   private color?: string;
 
   constructor(
-    private readonly pdf: PDFDocument,
+    private readonly pdf: BatchedDocument,
     private readonly files: Files,
   ) {}
 
   async paint({ boxes, bookmarks }: Page): Promise<void> {
     this.pdf.addPage().lineWidth(RULE_THICKNESS).strokeColor(COLORS.rule);
     this.color = undefined;
+    this.pens.forEach(pen => pen.startPage());
     for (const { title, nested } of bookmarks) {
       if (nested) this.section?.addItem(title);
       else this.section = this.pdf.outline.addItem(title, { expanded: true });
@@ -36,6 +37,7 @@ export class Painter {
         else this.draw(mark, top);
       }
     }
+    this.pdf.finishPage();
   }
 
   private async drawPhoto(photo: Mark & { kind: 'photo' }, top: number): Promise<void> {
@@ -65,8 +67,12 @@ export class Painter {
       const { size, color } = mark.style;
       this.useColor(color);
       for (const run of mark.runs) {
-        this.useFace(run.face);
-        this.pdf.fontSize(size).text(run.text, x, y + mark.height * BASELINE, ONE_LINE);
+        cached(this.pens, run.face, this.newPen).write(
+          run.text,
+          size,
+          x,
+          y + mark.height * BASELINE,
+        );
         x += run.width * size;
       }
     }
@@ -76,8 +82,5 @@ export class Painter {
     if (color !== this.color) this.pdf.fillColor((this.color = color));
   }
 
-  private useFace(face: Face): void {
-    if (face !== this.face) this.pdf.registerFont(face.name, face.bytes).font(face.name);
-    this.face = face;
-  }
+  private readonly newPen = (face: Face) => new Pen(this.pdf, face);
 }

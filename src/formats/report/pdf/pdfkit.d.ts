@@ -34,7 +34,7 @@ declare module 'pdfkit' {
       y: number,
       options: { lineBreak: false; baseline: 'alphabetic' },
     ): this;
-    widthOfString(text: string): number;
+    addContent(operators: string | Uint8Array): this;
     rect(x: number, y: number, width: number, height: number): this;
     fill(): this;
     lineWidth(width: number): this;

@@ -1,4 +1,3 @@
-import PDFDocument from 'pdfkit';
 import { APP_NAME } from '../../../domain/disclaimers';
 import { pacer, partOf, progressBetween, type Job } from '../../../domain/progress';
 import type { FilePath } from '../../../ports/files';
@@ -7,6 +6,7 @@ import { textsOf, type ReportDocument } from '../document';
 import { FontSet } from '../layout/FontSet';
 import { layOut } from '../layout/layOut';
 import { Typesetter } from '../layout/Typesetter';
+import { BatchedDocument } from './BatchedDocument';
 import { FileSink } from './FileSink';
 import { Painter } from './Painter';
 
@@ -21,16 +21,6 @@ export interface WrittenReport {
 
 const LAYOUT_SHARE = 0.2;
 
-/**
- * pdfkit measures a string twice more each time it draws one, to align it and to move its cursor.
- * The report places every line itself, so that work is skipped.
- */
-class UnmeasuredDocument extends PDFDocument {
-  override widthOfString(): number {
-    return 0;
-  }
-}
-
 /** Writes the document a page at a time. On failure, part of the file may be left. */
 export async function writePdf(
   document: ReportDocument,
@@ -41,7 +31,7 @@ export async function writePdf(
   const typesetter = new Typesetter(await FontSet.for(textsOf(document), fonts));
   const pages = await layOut(document, typesetter, partOf(job, 0, LAYOUT_SHARE));
 
-  const pdf = new UnmeasuredDocument({
+  const pdf = new BatchedDocument({
     size: [document.paper.width, document.paper.height],
     margin: 0,
     autoFirstPage: false,
