@@ -100,6 +100,21 @@ test('short rows are read, and rows whose cells have slipped are not', async () 
   expect(problems).toEqual([about(5, 'more cells'), about(6, 'more cells')]);
 });
 
+test.each([
+  '2025-01-01,Sample house,Attic,Mice,$1,200.00,',
+  '2025-01-01,Sample house,Attic,Mice,$1,200.00',
+  '2025-01-01,Sample house,Attic,Mice,23,07,',
+  '2025-01-01,Sample house,Attic, north,Mice,,',
+])('empty cells at the end do not hide the slip in %s', async row => {
+  expect((await previewOf(app, lines(HEAD, row))).problems).toEqual([about(2, 'more cells')]);
+});
+
+test('a comma after every row is no slip', async () => {
+  const row = '2025-01-01,Sample house,Attic,Mice,2,120.00,';
+  const { records } = await previewOf(app, lines('Date,Property,Room,Pest,Qty,Cost', row, row));
+  expect(records.map(record => record.cost.cents)).toEqual([12_000, 12_000]);
+});
+
 test('a row in another encoding is reported with the fix, and never garbled', async () => {
   const { records, problems } = await previewOf(
     app,

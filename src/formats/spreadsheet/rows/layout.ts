@@ -29,6 +29,9 @@ export interface Source extends Column {
 
 export type Layout = Map<Field, Source[]>;
 
+export const indexesOf = (layout: Layout, fields: readonly Field[]) =>
+  fields.flatMap(field => layout.get(field) ?? []).map(source => source.index);
+
 export const TOPICS: Partial<Record<Field, Topic>> = {
   date: 'dates',
   nextDue: 'dates',

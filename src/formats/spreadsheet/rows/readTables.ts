@@ -7,9 +7,10 @@ import { excerpt, isFilled, textOf, type Row } from '../sheet';
 import { hasTimeOfDay } from '../values/dates';
 import { fillerDown } from './fillDown';
 import { layOut } from './layout';
+import { nonRecordFinder } from './nonRecords';
 import { readRecord } from './readRecord';
 import { RowReader, type Question, type ReadingContext } from './RowReader';
-import { rowShapes } from './rowShape';
+import { slipFinder } from './slippedCells';
 
 /** Every row of the file that is not empty or a header is in `rows`, `problems` or `leftOut`. */
 export interface Reading {
@@ -71,7 +72,8 @@ async function readRows(
     separator: table.separator,
     questions: reading.questions,
   };
-  const shapes = rowShapes(table, layout, context.today);
+  const whyNoRecord = nonRecordFinder(table, layout, context.today);
+  const slipIn = slipFinder(table, layout);
   const fillDown = fillerDown(layout, choices.fillsDown);
   let hasToldOfTimes = false;
 
@@ -79,9 +81,9 @@ async function readRows(
     const origin = { sheet: table.name, line: row.line };
     const tell = (list: RowMessage[], message: string) =>
       void list.push({ ...origin, message, text: summarize(row) });
-    const reasonToSkip = shapes.reasonToSkip(row);
+    const reasonToSkip = whyNoRecord(row);
     if (reasonToSkip) return tell(reading.leftOut, reasonToSkip);
-    const fault = shapes.faultOf(row);
+    const fault = row.fault ?? slipIn(row);
     // Nothing is carried past a row that cannot be trusted.
     const reader = new RowReader(fillDown(fault ? undefined : row.cells), tableContext);
     if (fault) return tell(reading.problems, fault);
