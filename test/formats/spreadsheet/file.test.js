@@ -63,6 +63,13 @@ test('lists titles, repeated headers, totals and footnotes as left out', async (
   expect(linesOf(leftOut)).toEqual([1, 5, 6, 8, 9, 10, 11]);
 });
 
+test('a total of five digits is not taken for a date', async () => {
+  expect(await previewOf(app, lines(CLEAN, 'Total,,,,25310.50,'))).toMatchObject({
+    problems: [],
+    leftOut: [about(4, 'Totals')],
+  });
+});
+
 test('a row without a date is a problem, even if it mentions a total', async () => {
   const { problems } = await previewOf(
     app,

@@ -1,9 +1,9 @@
 import type { Day } from '../../../domain/day';
-import { hasDate, isSameHeader, type Table } from '../columns/findTables';
+import { isSameHeader, type Table } from '../columns/findTables';
 import { isFilled, textOf, type Row } from '../sheet';
-import { dayReadings } from '../values/dates';
+import { dayReadings, resemblesDate } from '../values/dates';
 import { hasValue } from '../values/text';
-import type { Layout } from './layout';
+import { indexesOf, type Layout } from './layout';
 
 const TOTAL = /^\W*(grand |sub-? ?)?totals?\b|\b(sub)?totals?\W*$|^(sum|summe|gesamt|average)\b/i;
 const LABEL = /:\s*$/;
@@ -11,6 +11,10 @@ const AMOUNT = /^\W*(\p{L}{3} ?)?\d[\d\s.,'’]*(\W*|\p{L}{3})$/u;
 
 /** Gives a function that says why a row is no record, if it is none: a total, say, or a footnote. */
 export function nonRecordFinder({ header, rows }: Table, layout: Layout, today: Day) {
+  const numberIndexes = indexesOf(layout, ['cost', 'quantity']);
+  // A total such as 25000 would pass for a date's serial number.
+  const hasDate = ({ cells }: Row) =>
+    cells.some((cell, index) => !numberIndexes.includes(index) && resemblesDate(cell));
   /** A note such as "Last updated 3/4/2025" has a date too, but is short and starts with words. */
   const isDated = (row: Row) => {
     const filled = row.cells.filter(isFilled).map(textOf);
@@ -19,7 +23,7 @@ export function nonRecordFinder({ header, rows }: Table, layout: Layout, today: 
     return filled.length > 2 || /^\s*\d/.test(filled.join()) || filled.some(isDay);
   };
   const lastRecordLine = [...rows].reverse().find(isDated)?.line ?? Infinity;
-  const pestIndex = layout.get('pest')?.[0]?.index ?? -1;
+  const [pestIndex = -1] = indexesOf(layout, ['pest']);
 
   return (row: Row): string | undefined => {
     if (row.fault || isDated(row)) return undefined;
