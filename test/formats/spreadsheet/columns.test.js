@@ -23,6 +23,11 @@ test.each([
   ['Date,Unit,Qty,Unit', '1/15/25,2B,3,oz', 'date apartment quantity unit'],
   ['Date,Unit,Notes,Quantity', '1/15/25,tubes,,3', 'date unit notes quantity'],
   ['Date,Unit,Pest', '1/15/25,Garden,Mice', 'date apartment pest'],
+  ['Date,Product,Unit', '1/15/25,Gel,syringe', 'date product unit'],
+  ['Unit,Date,Product', 'grams,1/15/25,Gel', 'unit date product'],
+  ['Date,Unit,Room', '1/15/25,Flat 2,Attic', 'date apartment room'],
+  ['Date,Unit,Pest,Qty,Unit', '1/15/25,Rear,Mice,3,oz', 'date apartment pest quantity unit'],
+  ['Date,Material Applied,Amt Applied', '1/15/25,Gel,2', 'date product quantity'],
   ['Date,Pest,Amount', '1/15/25,Mice,$85', 'date pest cost'],
   ['Date,Amount,Price', '1/15/25,2,85', 'date quantity cost'],
   ['Date,Location,Room', '1/15/25,Cabin,Attic', 'date property room'],
@@ -100,6 +105,7 @@ test('rows under a second header are read by that header', async () => {
 describe('sightings', () => {
   test('are known by their columns or by the file’s name', async () => {
     expect((await matchOf(csvOf({ Evidence: 'droppings' }))).type).toBe('sighting');
+    expect((await matchOf(csvOf({ Time: '11:30 pm' }))).type).toBe('sighting');
     expect((await matchOf(csvOf({}), 'Sightings 2025.csv')).type).toBe('sighting');
     expect((await matchOf(csvOf({ Cost: 5 }), 'Sightings and sprays.csv')).type).toBe('treatment');
   });

@@ -13,9 +13,10 @@ type Candidate = Header & Sample;
 
 const SAMPLE_ROWS = 500;
 const APARTMENT =
-  /^\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|unit|suite|upper|lower|(up|down)stairs)/iu;
+  /^\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|apartment|flat|floor|unit|suite|upper|lower|(up|down)stairs)/iu;
 const STREET_ADDRESS = /^\d+ \p{L}/u;
-const MEASURE = /(^|\d ?)(fl|oz|ounce|gal|lb|pound|qt|pt|ml|l\b|g\b|kg|tube|can|trap|station)/i;
+const MEASURE =
+  /(^|\d ?)(fl|(fl)?oz|ounce|gal(lon)?|lb|pound|qt|quart|pt|pint|m?l|lit(er|re)|k?g|gram|tube|can|bottle|pack|trap|station|each)s?\b/i;
 const SIGHTING_WORDS = /sighting|seen|spotted|observed/i;
 
 /** Names so general that the cells must bear them out: "Paid" may hold Yes, and "Type", Spray. */
@@ -37,8 +38,13 @@ function meaningOf(column: Candidate, index: number, all: Candidate[]): Field | 
 
   if (field === 'unit' && all[index - 1]?.field !== 'quantity') {
     const hasAmounts = hasOther('quantity') || all.some(each => /^(amount|amt)$/.test(each.key));
-    const isMeasure = hasAmounts || holds(MEASURE);
-    return isMeasure && !holds(APARTMENT) ? 'unit' : 'apartment';
+    const followsProduct = all.slice(0, index).some(each => each.field === 'product');
+    const isMeasure = hasAmounts || followsProduct || holds(MEASURE);
+    const isSpare = all.some(
+      (each, at) =>
+        each.field === 'unit' && each.number === column.number && all[at - 1]?.field === 'quantity',
+    );
+    return isMeasure && !isSpare && !holds(APARTMENT) ? 'unit' : 'apartment';
   }
   if ((key === 'amount' || key === 'amt') && !hasOther('quantity')) {
     const hasPrice = all.some(each => each.field === 'cost' && each.rank < column.rank);
@@ -67,8 +73,9 @@ function likelyType(fields: (Field | null)[], names: string[]): ImportedType {
     field && field !== 'quantity' ? FIELDS[field].only : [],
   );
   if (telling.includes('treatment')) return 'treatment';
-  const isSighting = fields.includes('count') || fields.includes('evidence');
-  return isSighting || SIGHTING_WORDS.test(names.join()) ? 'sighting' : 'treatment';
+  return telling.includes('sighting') || SIGHTING_WORDS.test(names.join())
+    ? 'sighting'
+    : 'treatment';
 }
 
 /** The app's first reading of a table, for the user to correct. */
