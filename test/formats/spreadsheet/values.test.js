@@ -141,6 +141,7 @@ test.each([
   ['KITCHEN; attic;', ['Kitchen', 'Attic']],
   ['Kitchen & crawlspace', ['Kitchen', 'Crawl space']],
   ['Attic, Shed, and Garage', ['Attic', 'Shed', 'Garage']],
+  ['Bedroom (north, upstairs), Attic', ['Bedroom (north, upstairs)', 'Attic']],
   ['Washer/dryer closet', ['Washer/dryer closet']],
   ['"Shed, north"; shed; Shed', ['Shed, north', 'Shed']],
 ])('the rooms %j', async (text, names) => {

@@ -3,7 +3,7 @@ import { fold } from '../../../domain/text';
 import { wordKey } from './words';
 
 const USUAL_ROOMS = new Map(DEFAULT_ROOMS.map(name => [wordKey(name), name]));
-const QUOTED_OR_BARE = /"((?:[^"]|"")+)"(?=\s*(?:[,;\n]|$))|[^,;\s][^,;\n]*/g;
+const QUOTED_OR_BARE = /"((?:[^"]|"")+)"(?=\s*(?:[,;\n]|$))|(?=[^,;\s])(?:\([^();\n]*\)|[^,;\n])+/g;
 
 /** "Kitchen & Attic" is two rooms, but "Bed and breakfast wing" is one. */
 function bareRooms(text: string): string[] {
@@ -15,7 +15,10 @@ function bareRooms(text: string): string[] {
   return areAllUsual && usual.length > 0 ? usual : [text.trim().replace(/\s+/g, ' ')];
 }
 
-/** Commas, semicolons and line breaks part the names. One in quotation marks is taken as it is. */
+/**
+ * Semicolons, line breaks and commas outside parentheses part the names. One in quotation marks is
+ * taken as it is.
+ */
 export function splitRooms(text: string): string[] {
   const names = [...text.matchAll(QUOTED_OR_BARE)].flatMap(([bare, quoted]) =>
     quoted ? quoted.replace(/""/g, '"').trim() : bareRooms(bare),
