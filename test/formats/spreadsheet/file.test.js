@@ -99,6 +99,14 @@ test.each([
   expect(problems).toEqual([about(2, 'quotation mark')]);
 });
 
+test('a cell may start with a quoted word', async () => {
+  const file = lines(HEAD, '2025-01-01,Sample house,Attic,Mice,5,"Big" hole', SECOND);
+  expect((await previewOf(app, file.replaceAll(',', '\t'))).records).toMatchObject([
+    { notes: '"Big" hole' },
+    { notes: 'Кухня 厨房' },
+  ]);
+});
+
 test('short rows are read, and rows whose cells have slipped are not', async () => {
   const start = '2025-01-01,Sample house,Attic,Mice';
   const file = lines(CLEAN, start, `${start},5,Vent, north side`, `${start},1,234.50,`, SECOND);

@@ -30,6 +30,10 @@ function swallowsRows({ cells, source }: Omit<RawRow, 'quotes'>, separator: stri
   return lines.length > 1 && lines.every(isWholeRow);
 }
 
+/** As in `"Big" hole`, from a program that never puts quotation marks around its cells. */
+const quotesAreText = (cell: string) =>
+  !cell.startsWith('"') || /^"[^"]+"[^"]*[^"\s]\s*$/.test(cell);
+
 /** Stops after the first row whose quotation marks do not pair. */
 function parseStretch(text: string, separator: string): RawRow[] {
   const rows: RawRow[] = [];
@@ -78,9 +82,10 @@ export async function readCsv(fileText: string, job: Job): Promise<Sheet> {
       } else if (quotes === 'open' && end < text.length) {
         stretch *= 2;
       } else {
-        // Only this line is given up, so that it takes no others with it.
+        // The line is taken alone, so that it takes no others with it.
         const firstLine = text.slice(offset, endOfLine(offset));
-        take(firstLine.split(separator), firstLine, STRAY_QUOTE);
+        const plainCells = firstLine.replace('\n', '').split(separator);
+        take(plainCells, firstLine, plainCells.every(quotesAreText) ? undefined : STRAY_QUOTE);
       }
     }
     if (rows.length > IMPORT_LIMITS.rows || line > 2 * LARGEST_SHEET.rows) throw overLimit('rows');
