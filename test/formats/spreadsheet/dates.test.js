@@ -52,6 +52,14 @@ test('so does another column of dates', async () => {
 });
 
 test.each([
+  ['Date (DD/MM/YYYY)', '2025-02-06'],
+  ['Date (m/d/yy)', '2025-06-02'],
+])('so does the header %s', async (header, date) => {
+  const file = `${header},Property,Room,Pest\n06/02/2025,A,Attic,Ants`;
+  expect((await previewOf(app, file)).records).toMatchObject([{ date }]);
+});
+
+test.each([
   ['no date shows the order', ['06/02/2025', '01/03/2025']],
   ['dates contradict one another', ['06/02/2025', '25/02/2025', '02/26/2025']],
 ])('asks when %s', async (_, dates) => {

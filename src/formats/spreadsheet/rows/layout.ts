@@ -60,9 +60,15 @@ function sourcesOf(table: Table, choices: TableChoices): Source[] {
   return sources;
 }
 
+/** As in `Date (DD/MM/YYYY)`. */
+function stylesNamedBy({ headerUnit }: Source): Style[] {
+  if (/^dd?\Wmm?\Wy+$/i.test(headerUnit)) return ['european'];
+  return /^mm?\Wdd?\Wy+$/i.test(headerUnit) ? ['american'] : [];
+}
+
 /**
- * A column has the style that its own cells show. If none does, it has that of the table's other
- * dates or numbers. Cells that contradict one another settle nothing.
+ * A column has the style that its header or cells show. If none does, it has that of the table's
+ * other dates or numbers. Cells that contradict one another settle nothing.
  */
 export async function layOut(
   table: Table,
@@ -73,7 +79,9 @@ export async function layOut(
   const sources = sourcesOf(table, choices);
   const evidence = sources.flatMap(source => {
     const topic = TOPICS[source.field];
-    return topic ? { source, topic, seen: new Set<Cell>(), styles: new Set<Style>() } : [];
+    return topic
+      ? { source, topic, seen: new Set<Cell>(), styles: new Set(stylesNamedBy(source)) }
+      : [];
   });
   await forEachPaced(table.rows, job, ({ cells, fault }) => {
     for (const { source, topic, seen, styles } of fault ? [] : evidence) {
