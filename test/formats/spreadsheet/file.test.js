@@ -165,6 +165,15 @@ describe('workbooks', () => {
     ]);
   });
 
+  test('a computed cost is rounded as the cell shows it, and the preview says so', async () => {
+    const file = workbook({ Log: [HEADER, [day, ...place, 100 / 3], [day, ...place, 1.234]] });
+    expect(await previewOf(app, file)).toMatchObject({
+      records: [{ cost: { cents: 3333 } }],
+      changes: [about(2, 'rounded to 33.33')],
+      problems: [about(3, '2 decimals')],
+    });
+  });
+
   test('failed formulas, negative costs and registration numbers that became dates are problems', async () => {
     const file = workbook({
       Log: [

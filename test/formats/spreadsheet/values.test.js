@@ -54,6 +54,7 @@ describe('products', () => {
     [{ Quantity: '0,5L' }, 0.5, 'L'],
     [{ Quantity: '1 1/2 fl. oz.' }, 1.5, 'fl. oz.'],
     [{ Quantity: '1½ gal' }, 1.5, 'gal'],
+    [{ Quantity: '1/3 cup' }, 0.333333, 'cup'],
     [{ Quantity: '1.125' }, 1.125, null],
     [{ 'Qty (ml)': '30' }, 30, 'ml'],
     [{ Quantity: '2 lbs', Unit: 'lb' }, 2, 'lb'],

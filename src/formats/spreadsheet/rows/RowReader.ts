@@ -94,6 +94,14 @@ export class RowReader {
     this.changes.push(`${quote(value)} ${reason}, so it is kept in the notes.`);
   }
 
+  /** Rounds plain digits, and says so if that changes them. */
+  round(value: Value, digits: string, decimals: number): string {
+    const rounded = Number(Number(digits).toFixed(decimals));
+    if (rounded === Number(digits) || rounded <= 0) return digits;
+    this.changes.push(`${quote(value)} is rounded to ${rounded}.`);
+    return String(rounded);
+  }
+
   /** Chooses between two readings: by the file, then by `likely`, then by the user's answer. */
   settle(value: Value, readings: Readings, advice: string, likely?: Style): Parsed<string> {
     const { american, european } = readings;

@@ -39,8 +39,15 @@ function readMoney(reader: RowReader, value: Value, stated: string | undefined):
     ADVICE,
     isPlainlyWhole ? context.phoneStyle : undefined,
   );
+  if (!amount.ok) return amount;
+
+  // A workbook shows =100/3 as 33.33. Exactly three decimals may be a misread thousand instead.
+  const isComputed = typeof value.cell === 'number' && /\.\d{4}/.test(amount.value);
+  const digits = isComputed
+    ? reader.round(value, amount.value, currencyDecimals(currency))
+    : amount.value;
   // The decimal mark is settled by now, so a third decimal of 0 is only padding.
-  return amount.ok ? parseMoney(amount.value.replace(/(\.\d\d)0$/, '$1'), currency, '.') : amount;
+  return parseMoney(digits.replace(/(\.\d\d)0$/, '$1'), currency, '.');
 }
 
 /** In the currency of its sign, else of its row, else of its header, else the one chosen. */

@@ -9,6 +9,8 @@ import type { RowReader, Value } from './RowReader';
 
 const PRODUCT_FIELDS = ['product', 'brand', 'registrationNo', 'quantity', 'unit'] as const;
 const ADVICE = 'Write one number, such as 1.5 or 2 oz.';
+// A third of a cup has no end of decimals.
+const KEPT_DECIMALS = 6;
 
 type Measure = Pick<ProductForm, 'quantity' | 'unit'>;
 
@@ -23,9 +25,10 @@ function readMeasure(reader: RowReader, value: Value, unit: string): Parsed<Meas
   const isDecimalPoint = reader.context.separator === ',' && readings.american?.includes('.');
   const digits = reader.settle(value, readings, ADVICE, isDecimalPoint ? 'american' : undefined);
   if (!digits.ok) return digits;
-  const quantity = parseQuantity(digits.value, '.');
+  const rounded = reader.round(value, digits.value, KEPT_DECIMALS);
+  const quantity = parseQuantity(rounded, '.');
   return quantity.ok
-    ? parsed({ quantity: digits.value, unit: unit || after || value.source.headerUnit })
+    ? parsed({ quantity: rounded, unit: unit || after || value.source.headerUnit })
     : quantity;
 }
 
