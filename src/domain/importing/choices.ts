@@ -12,6 +12,9 @@ export type Topic = 'dates' | 'numbers';
 export const GIVEN_FIELDS = ['property', 'room', 'pest'] as const;
 export type GivenField = (typeof GIVEN_FIELDS)[number];
 
+/** A row can take these from the row above. */
+export const FILLED_DOWN_FIELDS = ['date', 'apartment', ...GIVEN_FIELDS] as const;
+
 export const givenValueSchema = Joi.object({
   name: requiredText('Name', TEXT_LIMITS.name, 'Enter a name.'),
 });

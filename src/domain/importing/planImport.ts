@@ -1,5 +1,5 @@
 import { dayOf, type Timestamp } from '../clock';
-import { forEachPaced, progressBetween, type Job } from '../progress';
+import { forEachPaced, partOf, type Job } from '../progress';
 import type { Property } from '../property';
 import type { LogRecord, NamedRecord } from '../records';
 import { buildRecord } from '../records/build';
@@ -55,13 +55,9 @@ export async function planImport(
   situation: Situation,
   job: Job,
 ): Promise<ImportPlan> {
-  const share = (from: number, to: number) => ({
-    ...job,
-    onProgress: progressBetween(job.onProgress, from, to),
-  });
   // Each stored record stands for one row, so that two identical rows are still two records.
   const unmatched = new Map<string, number>();
-  await forEachPaced(situation.records, share(0, 0.2), record => {
+  await forEachPaced(situation.records, partOf(job, 0, 0.2), record => {
     const key = fingerprint({ ...record, content: record });
     unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
   });
@@ -77,7 +73,7 @@ export async function planImport(
   const arrivals: (Incoming & { record: NamedRecord })[] = [];
   const problems: RowMessage[] = [];
   const duplicates: RowMessage[] = [];
-  await forEachPaced(rows, share(0.2, 1), row => {
+  await forEachPaced(rows, partOf(job, 0.2, 1), row => {
     if (isStored(row)) return void duplicates.push(about(row, 'Already in the app.'));
     const place = places.find(row.propertyName, row.roomNames);
     if (place.ok) arrivals.push({ ...row, record: recordFrom(row, place.value, situation) });

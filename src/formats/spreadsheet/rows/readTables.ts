@@ -3,7 +3,7 @@ import type { Incoming, RowMessage } from '../../../domain/importing/incoming';
 import { forEachPaced, partOf, type Job } from '../../../domain/progress';
 import { counted } from '../../../domain/text';
 import type { Table } from '../columns/findTables';
-import { excerpt, isFilled, textOf, type Row } from '../sheet';
+import { excerpt, isFilled, textOf, type Cell, type Row } from '../sheet';
 import { hasTimeOfDay } from '../values/dates';
 import { fillerDown } from './fillDown';
 import { layOut } from './layout';
@@ -75,6 +75,7 @@ async function readRows(
   const whyNoRecord = nonRecordFinder(table, layout, context.today);
   const slipIn = slipFinder(table, layout);
   const fillDown = fillerDown(layout, choices.fillsDown);
+  let above: Cell[] = [];
   let hasToldOfTimes = false;
 
   await forEachPaced(table.rows, partOf(job, 0.1, 1), row => {
@@ -84,10 +85,12 @@ async function readRows(
     const reasonToSkip = whyNoRecord(row);
     if (reasonToSkip) return tell(reading.leftOut, reasonToSkip);
     const fault = row.fault ?? slipIn(row);
+    const cells = fillDown(row.cells, above);
     // Nothing is carried past a row that cannot be trusted.
-    const reader = new RowReader(fillDown(fault ? undefined : row.cells), tableContext);
+    above = fault ? [] : cells;
     if (fault) return tell(reading.problems, fault);
 
+    const reader = new RowReader(cells, tableContext);
     const record = readRecord(reader, choices, origin);
     reading.hasUnread ||= reader.hasUnread;
     if (!record) return tell(reading.problems, reader.problems.join(' '));
@@ -120,7 +123,8 @@ export async function readTables(
   for (const [index, table] of tables.entries()) {
     const tableChoices = choices[index];
     if (!tableChoices) throw new Error('Every table needs its choices.');
-    const share = partOf(job, done / total, (done += table.rows.length) / total);
+    const share = partOf(job, done / total, (done + table.rows.length) / total);
+    done += table.rows.length;
     reading.leftOut.push(...describeSurroundings(table, tableChoices));
     const unused = tableChoices.included ? unusedColumns(table, tableChoices) : [table];
     reading.leftOutNames.push(...unused.map(({ name }) => name || 'another table'));

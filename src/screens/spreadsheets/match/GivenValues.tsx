@@ -1,4 +1,8 @@
-import { GIVEN_FIELDS, type GivenField } from '../../../domain/importing/choices';
+import {
+  FILLED_DOWN_FIELDS,
+  GIVEN_FIELDS,
+  type GivenField,
+} from '../../../domain/importing/choices';
 import { FIELDS, type Field } from '../../../domain/importing/fields';
 import { RowGroup, Section } from '../../../ui/Card';
 import { Row, SwitchRow } from '../../../ui/Row';
@@ -10,9 +14,7 @@ export function GivenValues({ table, match, onChange }: MatchProps) {
   const askFor = useGivenValueSheet(table.name);
   const columnOf = (field: Field) => table.columns[match.fields.indexOf(field)];
   const lacking = GIVEN_FIELDS.filter(field => columnOf(field)?.hasGaps ?? true);
-  const hasGaps = (['date', 'apartment', ...GIVEN_FIELDS] as const).some(
-    field => columnOf(field)?.hasGaps,
-  );
+  const hasGaps = FILLED_DOWN_FIELDS.some(field => columnOf(field)?.hasGaps);
   if (lacking.length === 0 && !hasGaps) return null;
 
   const give = async (field: GivenField) => {
