@@ -123,7 +123,7 @@ export function PreviewStep({
             <RowGroup>
               <SwitchRow
                 label="Keep unreadable values in notes"
-                detail="Imports a row even if its cost, quantity or repeat cannot be read."
+                detail="Imports a row even if a cost, quantity, repeat, count or time cannot be read."
                 value={choices.keepsUnreadInNotes}
                 onChange={keepsUnreadInNotes => change({ keepsUnreadInNotes })}
               />
