@@ -99,6 +99,11 @@ test.each([
   expect(problems).toEqual([about(2, 'quotation mark')]);
 });
 
+test('a note of two lines with a date and commas is not taken for two rows', async () => {
+  const notes = 'Sprayed.\nOn 3/18/2025 saw ants in sink, tub, hall, den, and porch';
+  expect((await previewOf(app, csvOf({ Notes: notes }))).records).toMatchObject([{ notes }]);
+});
+
 test('a cell may start with a quoted word', async () => {
   const file = lines(HEAD, '2025-01-01,Sample house,Attic,Mice,5,"Big" hole', SECOND);
   expect((await previewOf(app, file.replaceAll(',', '\t'))).records).toMatchObject([

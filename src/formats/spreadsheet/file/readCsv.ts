@@ -15,6 +15,8 @@ const STRETCH = 4096;
 // Empty cells count toward no limit, as long as a spreadsheet could have written them.
 const LARGEST_SHEET = { rows: 1_048_576, columns: 16_384 };
 
+const STARTS_WITH_DATE = /^\W*\d+[-/.]\d+[-/.]\d/;
+
 interface RawRow {
   cells: string[];
   /** The text that it was read from, with its line end. */
@@ -24,10 +26,13 @@ interface RawRow {
 
 /** Two stray quotation marks can pair up, and make one cell of all the rows between them. */
 function swallowsRows({ cells, source }: Omit<RawRow, 'quotes'>, separator: string): boolean {
-  const lines = source.trim().split(/\n+/);
-  const isWholeRow = (line: string) =>
-    line.split(separator).length >= cells.length && /\d[-/.]\d+[-/.]\d/.test(line);
-  return lines.length > 1 && lines.every(isWholeRow);
+  const lines = source.split('\n').filter(Boolean);
+  if (lines.length < 2) return false;
+  const rows = lines.map(line => line.split(separator));
+  const dateIndex = rows[0]?.findIndex(cell => STARTS_WITH_DATE.test(cell)) ?? -1;
+  return rows.every(
+    row => row.length >= cells.length && STARTS_WITH_DATE.test(row[dateIndex] ?? ''),
+  );
 }
 
 /** As in `"Big" hole`, from a program that never puts quotation marks around its cells. */
