@@ -34,6 +34,20 @@ describe('costs', () => {
     expect(records[0].cost.currency).toBe('CHF');
   });
 
+  test.each([
+    ['€23,07', '$1,200'],
+    ['$12.50', '€1.200'],
+  ])('%s in one row does not turn %s into 1.20', async (other, text) => {
+    const { problems } = await previewOf(app, csvOf({ Cost: other }, { Cost: text }));
+    expect(problems).toEqual([about(3, text)]);
+  });
+
+  test('the user can say that a third decimal of 0 is padding', async () => {
+    const answers = { numbers: 'american' };
+    const { records } = await previewOf(app, csvOf({ Cost: '19.990' }), { answers });
+    expect(records[0].cost.cents).toBe(1999);
+  });
+
   test('1.234 is a thousand and more on a German phone, and a question on an American one', async () => {
     const german = await startApp({ locale: { decimalSeparator: ',', currency: 'EUR' } });
     const file = csvOf({ Cost: '1.234' });

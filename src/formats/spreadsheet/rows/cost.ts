@@ -46,8 +46,9 @@ function readMoney(reader: RowReader, value: Value, stated: string | undefined):
   const digits = isComputed
     ? reader.round(value, amount.value, currencyDecimals(currency))
     : amount.value;
-  // The decimal mark is settled by now, so a third decimal of 0 is only padding.
-  return parseMoney(digits.replace(/(\.\d\d)0$/, '$1'), currency, '.');
+  // Only the user's answer makes `1,200` one and a fifth. A `€23,07` in another row does not.
+  const unpadded = value.source.style ? digits : digits.replace(/(\.\d\d)0$/, '$1');
+  return parseMoney(unpadded, currency, '.');
 }
 
 /** In the currency of its sign, else of its row, else of its header, else the one chosen. */
