@@ -69,6 +69,7 @@ describe('products', () => {
     [{ Quantity: '1 1/2 fl. oz.' }, 1.5, 'fl. oz.'],
     [{ Quantity: '1½ gal' }, 1.5, 'gal'],
     [{ Quantity: '1/3 cup' }, 0.333333, 'cup'],
+    [{ Quantity: '1,500 ml', Date: '3/14/2025' }, 1500, 'ml'],
     [{ Quantity: '1.125' }, 1.125, null],
     [{ 'Qty (ml)': '30' }, 30, 'ml'],
     [{ Quantity: '2 lbs', Unit: 'lb' }, 2, 'lb'],

@@ -23,7 +23,13 @@ function readMeasure(reader: RowReader, value: Value, unit: string): Parsed<Meas
 
   // Where commas part the cells, a point is a decimal point.
   const isDecimalPoint = reader.context.separator === ',' && readings.american?.includes('.');
-  const digits = reader.settle(value, readings, ADVICE, isDecimalPoint ? 'american' : undefined);
+  const hasAmericanDates = reader.value('date')?.source.style === 'american';
+  const digits = reader.settle(
+    value,
+    readings,
+    ADVICE,
+    isDecimalPoint || hasAmericanDates ? 'american' : undefined,
+  );
   if (!digits.ok) return digits;
   const rounded = reader.round(value, digits.value, KEPT_DECIMALS);
   const quantity = parseQuantity(rounded, '.');
