@@ -70,6 +70,11 @@ test('a total of five digits is not taken for a date', async () => {
   });
 });
 
+test('a last row with spaces after its commas and a bad date is no footnote', async () => {
+  const { problems } = await previewOf(app, lines(CLEAN, 'last week, Cabin, Attic, Rats'));
+  expect(problems).toEqual([about(4, 'last week')]);
+});
+
 test('a row without a date is a problem, even if it mentions a total', async () => {
   const { problems } = await previewOf(
     app,

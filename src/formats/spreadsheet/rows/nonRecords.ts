@@ -40,7 +40,8 @@ export function nonRecordFinder({ header, rows }: Table, layout: Layout, today: 
     if (isTotal && !namesPest)
       return words.length > 0 ? 'Totals.' : 'Only numbers, such as totals.';
     // A sentence with commas in it arrives as a few cells that start with spaces.
-    const isProse = row.cells.slice(1).every(cell => /^( |$)/.test(textOf(cell)));
+    const isProse =
+      texts.length <= 3 && row.cells.slice(1).every(cell => /^( |$)/.test(textOf(cell)));
     const isLabeled = texts.length === 2 && LABEL.test(texts[0] ?? '');
     return isBelow && (texts.length === 1 || isProse || isLabeled)
       ? 'A note below the table.'
