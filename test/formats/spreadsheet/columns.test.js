@@ -28,6 +28,7 @@ test.each([
   ['Date,Unit,Room', '1/15/25,Flat 2,Attic', 'date apartment room'],
   ['Date,Unit,Pest,Qty,Unit', '1/15/25,Rear,Mice,3,oz', 'date apartment pest quantity unit'],
   ['Date,Material Applied,Amt Applied', '1/15/25,Gel,2', 'date product quantity'],
+  ['Date,Unit,Quantity', '1/15/25,m2,40', 'date unit quantity'],
   ['Date,Pest,Amount', '1/15/25,Mice,$85', 'date pest cost'],
   ['Date,Amount,Price', '1/15/25,2,85', 'date quantity cost'],
   ['Date,Location,Room', '1/15/25,Cabin,Attic', 'date property room'],

@@ -13,7 +13,7 @@ type Candidate = Header & Sample;
 
 const SAMPLE_ROWS = 500;
 const APARTMENT =
-  /^\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|apartment|flat|floor|unit|suite|upper|lower|(up|down)stairs)/iu;
+  /^(?!m[23]$)\W*(\p{L}?\W?\d+\W?\p{L}?$|[a-fh-k]$|apt|apartment|flat|floor|unit|suite|upper|lower|(up|down)stairs)/iu;
 const STREET_ADDRESS = /^\d+ \p{L}/u;
 const MEASURE =
   /(^|\d ?)(fl|(fl)?oz|ounce|gal(lon)?|lb|pound|qt|quart|pt|pint|m?l|lit(er|re)|k?g|gram|tube|can|bottle|pack|trap|station|each)s?\b/i;
