@@ -10,7 +10,11 @@ export async function settle(page) {
 }
 
 export async function axeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode skips the second page that axe otherwise opens to merge frames. The app has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
   );

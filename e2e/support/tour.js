@@ -78,7 +78,9 @@ export async function tour(app, look) {
   await show('backup', 'Create backup');
   await app.tap('Create backup');
   await show('backup-ready', 'Share');
-  await app.pick('Restore from a file', await app.receive('Save'));
+  const backup = await app.receive('Save');
+  await app.tap('Back', /^Backup and restore/);
+  await app.pick('Restore from a file', backup);
   await show('restore', 'Restore');
   await app.tap('Cancel');
 

@@ -89,6 +89,7 @@ const OWN_FIELDS: {
     Partial<Fields<RecordBase>>;
 } = {
   treatment: {
+    roomIds: listOf(text).min(1),
     pestType: text,
     interval,
     products: listOf(product),
