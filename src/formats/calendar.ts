@@ -1,4 +1,9 @@
-import { ICalAlarmType, ICalCalendar, ICalEventTransparency } from 'ical-generator';
+import {
+  ICalAlarmRelatesTo,
+  ICalAlarmType,
+  ICalCalendar,
+  ICalEventTransparency,
+} from 'ical-generator';
 import { CONTRACT_ALERT_DAYS } from '../domain/alertPlan';
 import { addDays, type Day } from '../domain/day';
 import { APP_NAME } from '../domain/disclaimers';
@@ -29,7 +34,7 @@ export function writeCalendar(records: NamedRecord[], options: CalendarOptions):
   for (const record of records) {
     if (!record.nextDueDate) continue;
     const alertDays = record.type === 'contract' ? CONTRACT_ALERT_DAYS : [0];
-    calendar.createEvent({
+    const event = calendar.createEvent({
       id: `${record.id}@pest-treatment-log`,
       // Calendars replace an event they already have only when this number has grown.
       sequence: Math.max(0, (Date.parse(record.updatedAt) - Date.parse(record.createdAt)) / 1000),
@@ -40,11 +45,14 @@ export function writeCalendar(records: NamedRecord[], options: CalendarOptions):
       transparency: ICalEventTransparency.TRANSPARENT,
       summary: summaryOf(record, options.withNames),
       description: `Open ${APP_NAME} for the details.`,
-      alarms: alertDays.map(days => ({
-        type: ICalAlarmType.display,
-        triggerBefore: (days * 24 - options.notifyHour) * HOUR_SECONDS,
-      })),
     });
+    for (const days of alertDays) {
+      const triggerBefore = (days * 24 - options.notifyHour) * HOUR_SECONDS;
+      // Unless told otherwise, the library counts an alarm on the day from the event's end.
+      event
+        .createAlarm({ type: ICalAlarmType.display, triggerBefore })
+        .relatesTo(ICalAlarmRelatesTo.start);
+    }
   }
   return `${calendar.toString()}\r\n`;
 }

@@ -13,7 +13,12 @@ async function exported(app, request = {}) {
       const { uid, sequence, summary, startDate, endDate } = new ICAL.Event(component);
       const alarmHours = component
         .getAllSubcomponents('valarm')
-        .map(alarm => alarm.getFirstPropertyValue('trigger').toSeconds() / 3600 + 0);
+        .map(alarm => alarm.getFirstProperty('trigger'))
+        .map(
+          trigger =>
+            trigger.getFirstValue().toSeconds() / 3600 +
+            (trigger.getParameter('related') === 'END' ? 24 : 0),
+        );
       return { uid, sequence, summary, start: String(startDate), end: String(endDate), alarmHours };
     });
   return { text, events };
