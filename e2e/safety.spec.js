@@ -55,5 +55,30 @@ test('a share whose outcome is unknown counts as a backup only if the user says 
   await app.tap(/^Backup and restore/, 'Create backup', 'Share', 'Not yet');
   await expect(app.text('Ready to save')).toBeVisible();
   await app.tap('Share', 'Yes, it was sent');
-  await expect(app.text('Backup sent')).toBeVisible();
+  await expect(app.text('Backup saved')).toBeVisible();
+});
+
+test('the second half of a double tap neither confirms nor saves', async ({ app, page }) => {
+  const tapAtOnce = async name => {
+    const { x, y, width, height } = await app.button(name).boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.resume();
+  };
+  const openAndStopTime = async name => {
+    await app.button(name).hover();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await app.button(name).click({ force: true });
+  };
+  await app.startWithSample();
+  await app.tap(/Ants.*overdue/);
+
+  await openAndStopTime('Delete');
+  await app.sheet.waitFor();
+  await tapAtOnce('Delete');
+  await app.tap('Cancel');
+
+  await openAndStopTime('Mark re-applied');
+  await tapAtOnce('Save');
+  await app.tap('Back');
+  await expect(app.text(/days overdue/)).toBeVisible();
 });

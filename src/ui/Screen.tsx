@@ -12,6 +12,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from './layout';
 import { space, themedStyles } from './theme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export type ViewHandle = ComponentRef<typeof View>;
 
@@ -35,6 +36,10 @@ function ScrollingContent({ children }: { children: ReactNode }) {
       </View>
     </ScrollView>
   );
+}
+
+function Footer({ children }: { children: ReactNode }) {
+  return <Stack style={[useStyles().footer, useDoubleTapGuard()]}>{children}</Stack>;
 }
 
 interface Props {
@@ -69,7 +74,7 @@ export function Screen({ scrolls = true, footer, children }: Props) {
         <View style={styles.fill}>
           {scrolls ? <ScrollingContent>{children}</ScrollingContent> : children}
         </View>
-        {footer && <Stack style={styles.footer}>{footer}</Stack>}
+        {footer && <Footer>{footer}</Footer>}
       </KeyboardAvoidingView>
     </View>
   );

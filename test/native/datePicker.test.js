@@ -7,6 +7,7 @@ import { SheetHost } from '../../src/ui/sheets/SheetHost';
 import { ThemeProvider } from '../../src/ui/ThemeProvider';
 import { iosTest, isIos, phone } from './fakes/phone';
 import { answerTo } from './fakes/system';
+import { pause } from './pause';
 
 const onChange = jest.fn();
 const press = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
@@ -29,6 +30,7 @@ async function choose(mode, answer) {
   const { timestamp } = answerTo(mode, instant, timeZoneName);
   if (timestamp && timestamp !== instant)
     fireEvent(wheels(), 'change', { nativeEvent: { timestamp } });
+  await pause();
   await press(timestamp ? 'Done' : 'Close');
   await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
 }

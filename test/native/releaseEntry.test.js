@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { name } from '../../app.json';
 import { deliver, tap } from './fakes/notifee';
 import { phone } from './fakes/phone';
+import { pause } from './pause';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -13,8 +14,11 @@ const getRoot = Object.fromEntries(register.mock.calls)[name];
 
 test('the release entry saves a treatment, whose alert opens it in a restarted app', async () => {
   const user = userEvent.setup();
-  const press = async (label, role = 'button') =>
-    user.press(await screen.findByRole(role, { name: label }));
+  const press = async (label, role = 'button') => {
+    const target = await screen.findByRole(role, { name: label });
+    await pause();
+    await user.press(target);
+  };
   const type = async (label, text) => user.paste(await screen.findByLabelText(label), text);
 
   const app = createElement(getRoot());

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { radius, space, themedStyles } from '../theme';
+import { useDoubleTapGuard } from '../useDoubleTapGuard';
 
 /** Resolves with what `close` was given, or undefined if the user dismissed the sheet. */
 export type ShowSheet = <Answer = void>(
@@ -60,6 +61,7 @@ const WAITS_FOR_DISMISSAL = Platform.OS === 'ios';
 function SheetModal({ title, content, dismiss, finish }: Sheet) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const guard = useDoubleTapGuard();
   useEffect(() => {
     if (!WAITS_FOR_DISMISSAL) finish?.();
   }, [finish]);
@@ -75,7 +77,7 @@ function SheetModal({ title, content, dismiss, finish }: Sheet) {
       onRequestClose={dismiss}
       onDismiss={finish}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, guard]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
