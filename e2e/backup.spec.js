@@ -9,7 +9,7 @@ async function saveBackup(app) {
   await openBackupScreen(app);
   await app.tap('Create backup');
   const file = await app.receive('Save');
-  await expect(app.text('Backup sent')).toBeVisible();
+  await expect(app.text('Backup saved')).toBeVisible();
   return { ...file, mimeType: 'application/zip' };
 }
 
@@ -49,6 +49,8 @@ test('backup, wipe and restore give the same records, alerts and photos', async 
   await app.startWithSample();
   const before = await snapshot(app);
   expect(before.photos).toHaveLength(6);
+  await app.tap('Property: All properties');
+  await app.choose('Sample apartment');
   const file = await saveBackup(app);
   expect(file.name).toBe('Pest-Treatment-Log-backup-2027-03-27.zip');
 

@@ -96,7 +96,7 @@ test('a future treatment is planned until the Dashboard asks and it is confirmed
   await expect(app.button(/Wasps.*Planned/)).toBeVisible();
 
   await app.goTo('Dashboard');
-  await expect(app.text('Was this done?')).toBeHidden();
+  await expect(app.text('Planned visits')).toBeVisible();
   await app.setControls({ today: '2027-04-03' });
   await expect(app.text('Was this done?')).toBeVisible();
   await app.tap(/^Wasps/, 'Mark done');

@@ -84,3 +84,16 @@ test('a treatment turns overdue at midnight without a restart', async ({ app, pa
   await expect(app.text('1 day overdue')).toBeVisible();
   await expect(app.button('Overdue: 1')).toBeVisible();
 });
+
+test('a treatment copied to another property opens there, with its own reminder', async ({
+  app,
+}) => {
+  await app.startWithSample();
+  await app.tap(/Ants.*overdue/, 'Copy to another property', 'Sample apartment');
+  await expect(app.chip('Kitchen')).toBeChecked();
+  await app.save();
+  await expect(app.text('Sample apartment')).toBeVisible();
+  await expect(app.text('00000-101')).toBeVisible();
+  await app.goTo('Dashboard');
+  await expect(app.button('Overdue: 2')).toBeVisible();
+});

@@ -1,26 +1,27 @@
 import { removeDraft } from '../db/drafts';
 import { findRecord } from '../db/records';
 import { insertRecords, linkPredecessors, updateRecord } from '../db/recordWrites';
-import { listRemindersContinuedBy } from '../db/reminders';
 import { listRooms } from '../db/rooms';
 import type { Db } from '../db/schema';
 import { validate } from '../domain/fields';
 import { photoIdsMissingFrom } from '../domain/photo';
-import { KINDS, type LogRecord, type NamedRecord } from '../domain/records';
+import { KINDS, type LogRecord } from '../domain/records';
 import { buildRecord } from '../domain/records/build';
 import type { Draft } from '../domain/records/draft';
 import { changeWithinLimits, type Invalid, type LimitReached, type Saved } from './changeData';
 import { removePhotoFiles } from './cleanUp';
 import type { Context } from './context';
 import { currentFormContext, currentTime } from './current';
+import { placeInSeries, type SeriesLinks, type SeriesQuestion } from './placeInSeries';
 
-export interface SaveRequest extends Omit<Draft, 'purpose'> {
+/** A form, with the user's answers to the questions that saving it has raised so far. */
+export interface SaveRequest extends Omit<Draft, 'purpose'>, Partial<SeriesLinks> {
   /** The user has confirmed that a future date means a planned treatment. */
   plannedConfirmed?: boolean;
 }
 
 /** Nothing is saved yet. Ask the user, then save again with the answer. */
-type Question = { status: 'askIfPlanned' } | { status: 'askToSupersede'; earlier: NamedRecord[] };
+type Question = { status: 'askIfPlanned' } | SeriesQuestion;
 
 export type SaveOutcome = Saved | Invalid | LimitReached | Question;
 
@@ -31,7 +32,7 @@ async function hasOwnRoomsOnly(db: Db, { propertyId, roomIds }: LogRecord): Prom
 
 /** Creates the record, or edits it if `id` exists. */
 export async function saveRecord(context: Context, request: SaveRequest): Promise<SaveOutcome> {
-  const { id, type, form, supersedes, plannedConfirmed } = request;
+  const { id, type, form, followsId, supersedes, supersededById, plannedConfirmed } = request;
   const { device, storage } = context;
   const content = validate(KINDS[type].schema, form, currentFormContext(device));
   if (!content.ok) return { status: 'invalid', errors: content.errors };
@@ -44,17 +45,19 @@ export async function saveRecord(context: Context, request: SaveRequest): Promis
     return { status: 'invalid', errors: { roomIds: 'Choose a room of this property.' } };
   }
   if (proposed.planned && !before?.planned && !plannedConfirmed) return { status: 'askIfPlanned' };
-  if (!before && !supersedes) {
-    const earlier = await listRemindersContinuedBy(storage.db, proposed);
-    if (earlier.length > 0) return { status: 'askToSupersede', earlier };
-  }
+  const links =
+    before || supersedes
+      ? { supersedes, supersededById }
+      : await placeInSeries(storage.db, proposed, followsId);
+  if ('status' in links) return links;
 
   const outcome = await changeWithinLimits(context, async tx => {
     // Read again: the other half of a double tap may have saved it meanwhile.
     const existing = await findRecord(tx, id);
     const record = buildOn(existing);
+    record.supersededById ??= links.supersededById ?? null;
     await (existing ? updateRecord(tx, record) : insertRecords(tx, [record]));
-    await linkPredecessors(tx, record, supersedes);
+    await linkPredecessors(tx, record, links.supersedes);
     await removeDraft(tx, id);
   });
 

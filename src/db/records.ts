@@ -1,5 +1,4 @@
 import { chunks } from '../domain/collections';
-import type { Day } from '../domain/day';
 import type { NamedRecord, RecordCounts, RecordType } from '../domain/records';
 import { fold } from '../domain/text';
 import { readRecords, type EntryQuery } from './recordRows';
@@ -92,18 +91,8 @@ export function listPredecessors(db: Db, id: string): Promise<NamedRecord[]> {
   return readRecords(db.selectFrom('entry').where('supersededById', '=', id));
 }
 
-/** Planned records whose day has passed, oldest first. */
-export function listUnconfirmed(
-  db: Db,
-  today: Day,
-  propertyId: string | undefined,
-  limit: number,
-): Promise<NamedRecord[]> {
-  return readRecords(
-    matching(db, { propertyId })
-      .where(eb => eb('planned', '=', eb.lit(1)))
-      .where('date', '<', today)
-      .orderBy('date')
-      .limit(limit),
-  );
+/** Oldest first, so that those whose day has passed lead. */
+export function listPlanned(db: Db, propertyId: string | undefined, limit: number) {
+  const planned = matching(db, { propertyId }).where(eb => eb('planned', '=', eb.lit(1)));
+  return readRecords(planned.orderBy('date').limit(limit));
 }

@@ -1,8 +1,7 @@
 import { sql, type ExpressionBuilder } from 'kysely';
 import { CONTRACT_ALERT_DAYS, type AlertDay } from '../domain/alertPlan';
 import { addDays, type Day } from '../domain/day';
-import type { LogRecord, NamedRecord, RecordType } from '../domain/records';
-import { continues } from '../domain/series';
+import type { RecordType } from '../domain/records';
 import { DUE_SOON_DAYS, EXPIRING_DAYS } from '../domain/status';
 import { readRecords, type EntryQuery } from './recordRows';
 import { findRecords } from './records';
@@ -85,14 +84,6 @@ export async function countLapsedByProperty(db: Db, today: Day): Promise<Map<str
     .groupBy('propertyId')
     .execute();
   return new Map(rows.map(({ propertyId, ...lapsed }) => [propertyId, lapsed]));
-}
-
-/** The open reminders of visits that `record` repeats. */
-export async function listRemindersContinuedBy(db: Db, record: LogRecord): Promise<NamedRecord[]> {
-  const open = await readRecords(openReminders(db, record.date, { propertyId: record.propertyId }));
-  return open.filter(
-    earlier => earlier.id !== record.id && !earlier.planned && continues(record, earlier),
-  );
 }
 
 /** The first `limit` alerts that fall on or after `from`, soonest first. */

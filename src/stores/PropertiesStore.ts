@@ -1,4 +1,4 @@
-import { action, computed, computedStruct, makeObservable, observable } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observable, when } from 'mobx';
 import { listProperties } from '../db/properties';
 import type { Storage } from '../db/storage';
 import type { Property } from '../domain/property';
@@ -33,5 +33,10 @@ export class PropertiesStore {
 
   filterBy(id: string | undefined): void {
     this.chosenId.set(id);
+    // A restore brings the same ids back, and must not bring back the filter with them.
+    when(
+      () => this.filterId !== id || !id,
+      () => this.chosenId.set(this.filterId),
+    );
   }
 }

@@ -1,6 +1,6 @@
 import { action, makeObservable, observable } from 'mobx';
 import type { AlertHealth } from '../actions/alertScheduler';
-import { listUnconfirmed } from '../db/records';
+import { listPlanned } from '../db/records';
 import { countReminders, listReminders } from '../db/reminders';
 import type { Db } from '../db/schema';
 import type { Storage } from '../db/storage';
@@ -13,7 +13,7 @@ const ROWS_PER_SECTION = 4;
 
 const dashboardQuery = (today: Day, propertyId: string | undefined) => async (db: Db) => ({
   counts: await countReminders(db, today, propertyId),
-  unconfirmed: await listUnconfirmed(db, today, propertyId, ROWS_PER_SECTION),
+  planned: await listPlanned(db, propertyId, ROWS_PER_SECTION),
   contracts: await listReminders(db, today, { propertyId, group: 'expiring' }, ROWS_PER_SECTION),
   visits: await listReminders(db, today, { propertyId, group: 'visits' }, ROWS_PER_SECTION),
 });

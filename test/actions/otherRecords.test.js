@@ -84,6 +84,24 @@ describe('renewing', () => {
     });
   });
 
+  test('a further term added through "+" is offered as a renewal, and other cover is not', async () => {
+    const { id } = await app.add('contract', { expiryDate: '2027-12-31' });
+    const next = { expiryDate: '2028-12-31' };
+    expect(await app.save('contract', next)).toMatchObject({
+      status: 'askToSupersede',
+      earlier: [{ id }],
+    });
+    expect(await app.save('contract', { ...next, kind: 'servicePlan' })).toMatchObject({
+      status: 'saved',
+    });
+  });
+
+  test('a renewal must outlast the old term', async () => {
+    const { id: followsId } = await app.add('contract', { expiryDate: '2027-12-31' });
+    const { errors } = await app.save('contract', { expiryDate: '2027-12-20' }, { followsId });
+    expect(errors).toEqual({ expiryDate: 'The new term must end after the old one.' });
+  });
+
   test('an expired bond stays on the Dashboard until then, and after it in the history', async () => {
     const old = await app.add('contract', { expiryDate: '2027-12-01' });
     const expiring = () => listReminders(app.storage.db, '2027-12-15', { group: 'expiring' });

@@ -1,5 +1,5 @@
 import { confirmDone, deleteRecord, resumeReminder, stopReminder } from '../../src/actions/records';
-import { listUnconfirmed } from '../../src/db/records';
+import { listPlanned } from '../../src/db/records';
 import { countReminders } from '../../src/db/reminders';
 import { BLANK_PRODUCT } from '../../src/domain/records/product';
 import { every, startApp } from '../support/testApp';
@@ -123,6 +123,33 @@ describe('a series', () => {
     expect(await app.status(visit.id)).toBe('overdue');
   });
 
+  test('history entered newest first is offered a place before the newer visit', async () => {
+    const newest = await app.add('treatment', { interval: every('monthly') });
+    expect(await app.save('treatment', OVERDUE)).toMatchObject({
+      status: 'askToSupersede',
+      later: { id: newest.id },
+    });
+    const old = await app.add('treatment', OVERDUE, { supersededById: newest.id });
+    expect([await app.status(old.id), await app.status(newest.id)]).toEqual([
+      'superseded',
+      'scheduled',
+    ]);
+  });
+
+  test.each([
+    [{}, { status: 'saved' }, 'superseded'],
+    [{ rooms: ['Kitchen'] }, { status: 'askToSupersede', differs: true }, 'overdue'],
+    [{ pestType: 'Mice' }, { status: 'askToSupersede', differs: true }, 'overdue'],
+    [{ date: '2027-01-26' }, { errors: { date: expect.stringMatching(/earlier/) } }, 'overdue'],
+  ])('a re-application changed by %j gives %j', async (changes, outcome, oldStatus) => {
+    const rooms = ['Kitchen', 'Attic'];
+    const { id: followsId } = await app.add('treatment', { ...OVERDUE, rooms });
+    expect(await app.save('treatment', { rooms, ...changes }, { followsId })).toMatchObject(
+      outcome,
+    );
+    expect(await app.status(followsId)).toBe(oldStatus);
+  });
+
   test('deleting the middle links its neighbors, and deleting the newest reopens', async () => {
     const a = await app.add('treatment', OVERDUE);
     const b = await app.add('treatment', OVERDUE, { supersedes: [a.id] });
@@ -154,9 +181,9 @@ describe('a planned treatment', () => {
 
   test('stays planned after its day, when the Dashboard asks about it', async () => {
     const { id } = await app.add('treatment', PLANNED);
-    const askedOn = day => listUnconfirmed(app.storage.db, day, undefined, 5);
-    expect(await askedOn('2027-04-10')).toEqual([]);
-    expect(await askedOn('2027-04-11')).toMatchObject([{ id, planned: true }]);
+    app.phone.setClock('2027-04-11');
+    await app.edit(id, { notes: 'Corrected' });
+    expect(await listPlanned(app.storage.db, undefined, 5)).toMatchObject([{ id, planned: true }]);
   });
 
   test('supersedes only once it is confirmed done', async () => {

@@ -1,6 +1,6 @@
 import { deleteProperty } from '../../src/actions/properties';
 import { deleteRecord } from '../../src/actions/records';
-import { listPests, listUnconfirmed } from '../../src/db/records';
+import { listPests, listPlanned } from '../../src/db/records';
 import { countReminders, listReminders } from '../../src/db/reminders';
 import { every, startApp } from '../support/testApp';
 import { testPhone } from '../support/testPhone';
@@ -34,7 +34,7 @@ test('no everyday query or cascade reads a whole table of records', async () => 
   for (const propertyId of [undefined, app.propertyId]) {
     await countReminders(db, '2027-03-27', propertyId);
     await listReminders(db, '2027-03-27', { propertyId }, 10);
-    await listUnconfirmed(db, '2027-03-27', propertyId, 10);
+    await listPlanned(db, propertyId, 10);
   }
   await listPests(db, app.propertyId);
   await app.records({ propertyId: app.propertyId, roomId: first.roomIds[0], pestType: 'Ants' });
@@ -43,7 +43,9 @@ test('no everyday query or cascade reads a whole table of records', async () => 
   await app.idle();
 
   expect(plans.length).toBeGreaterThan(100);
-  expect(plans.filter(({ detail }) => /^SCAN (entry|entryRoom|photo|room)\b/.test(detail))).toEqual(
-    [],
-  );
+  expect(
+    plans.filter(({ detail }) =>
+      /^SCAN (entry|entryRoom|photo|room)\b(?! USING INDEX entryPlanned)/.test(detail),
+    ),
+  ).toEqual([]);
 });

@@ -88,8 +88,13 @@ export class Model {
       .sort((a, b) => a.at - b.at);
   }
 
-  /** The open reminders of done visits that a new one covers, and so offers to close. */
+  /** The open reminders of the done visits that a new one covers, or the bonds it outlasts, and so offers to close. */
   continuedBy(later) {
+    if (later.type === 'contract') {
+      return this.withStatus('expired', 'expiring', 'active').filter(
+        earlier => earlier.propertyId === later.propertyId && earlier.date < later.date,
+      );
+    }
     return this.withStatus('overdue', 'due soon', 'scheduled').filter(
       earlier =>
         ['type', 'propertyId', 'pest'].every(key => earlier[key] === later[key]) &&
@@ -97,6 +102,20 @@ export class Model {
         earlier.date <= later.date &&
         earlier.rooms.every(room => later.rooms.includes(room)),
     );
+  }
+
+  /** The first done visit after a new one with a reminder that covers it. */
+  nextVisitAfter(record) {
+    if (record.type === 'contract' || !record.interval) return undefined;
+    return this.records
+      .filter(
+        later =>
+          ['type', 'propertyId', 'pest'].every(key => later[key] === record[key]) &&
+          !later.planned &&
+          later.date > record.date &&
+          record.rooms.every(room => later.rooms.includes(room)),
+      )
+      .sort((a, b) => a.date.localeCompare(b.date))[0];
   }
 
   usage() {
@@ -140,7 +159,7 @@ export class Model {
       ...record,
       planned: this.isFutureTreatment(record),
       stopped: false,
-      next: null,
+      next: record.next ?? null,
     };
     const others = this.records.map(other =>
       earlierIds.includes(other.id) ? { ...other, next: record.id } : other,

@@ -64,11 +64,14 @@ async function add(world, fields, { earlierIds, agrees }) {
     request.plannedConfirmed = true;
   }
   const offered = earlierIds ? [] : model.continuedBy(record).map(({ id }) => id);
-  if (offered.length > 0) {
+  const later = earlierIds ? undefined : model.nextVisitAfter(record);
+  if (offered.length > 0 || later) {
     const question = await save();
     expectSame(world, question, { status: 'askToSupersede' });
     expect(question.earlier.map(({ id }) => id).sort()).toEqual(offered.sort());
+    expect(question.later?.id).toBe(later?.id);
     request.supersedes = agrees ? offered : [];
+    if (agrees) request.supersededById = record.next = later?.id;
   }
   expectSame(world, await save(), model.add(record, request.supersedes ?? []));
 }

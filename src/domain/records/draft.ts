@@ -7,6 +7,6 @@ export interface Draft {
   type: RecordType;
   purpose: 'new' | 'edit' | 'followUp' | 'copy';
   form: RecordForm;
-  /** The records whose reminders this one closes. Absent until the user has decided. */
-  supersedes?: string[];
+  /** The record that a follow-up was opened from. */
+  followsId?: string;
 }

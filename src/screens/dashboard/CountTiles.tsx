@@ -36,12 +36,20 @@ const TILES = [
   },
 ] as const;
 
-export function CountTiles({ counts }: { counts: ReminderCounts }) {
+const EXPIRED = { detail: 'or expired', color: 'danger' } as const;
+
+interface Props {
+  counts: ReminderCounts;
+  hasExpiredContract: boolean;
+}
+
+export function CountTiles({ counts, hasExpiredContract }: Props) {
   const styles = useStyles();
   const openReminders = useOpenReminders();
   return (
     <Columns minWidth={88}>
-      {TILES.map(({ group, label, detail, icon, color }) => {
+      {TILES.map(({ group, label, icon, ...look }) => {
+        const { detail, color } = group === 'expiring' && hasExpiredContract ? EXPIRED : look;
         const count = counts[group];
         const ink = count > 0 ? color : 'muted';
         return (

@@ -2,6 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
+import { statusOf } from '../../domain/status';
 import { useSession } from '../../stores/useSession';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,7 +20,7 @@ import { DueSections } from './DueSections';
 import { UnusedAppBanner } from './UnusedAppBanner';
 
 export const DashboardScreen = observer(function DashboardScreen() {
-  const { platform, properties, reminders } = useSession();
+  const { platform, clock, properties, reminders } = useSession();
   const navigation = useStackNavigation();
   const openForm = useOpenForm();
   const dashboard = reminders.dashboard.value;
@@ -62,7 +63,14 @@ export const DashboardScreen = observer(function DashboardScreen() {
               <PropertyChip value={propertyId} onChange={id => properties.filterBy(id)} />
             </Inline>
           )}
-          {dashboard && <CountTiles counts={dashboard.counts} />}
+          {dashboard && (
+            <CountTiles
+              counts={dashboard.counts}
+              hasExpiredContract={dashboard.contracts.some(
+                each => statusOf(each, clock.today) === 'expired',
+              )}
+            />
+          )}
           <AlertHealthBanner />
           {platform.device.pausesUnusedApps && <UnusedAppBanner />}
           {hasProperties && <BackupNudge />}

@@ -8,18 +8,21 @@ import { RecordSection } from '../records/RecordSection';
 import { useOpenReminders } from '../reminders/useOpenReminders';
 
 export const DueSections = observer(function DueSections() {
-  const dashboard = useSession().reminders.dashboard.value;
+  const { reminders, clock } = useSession();
+  const dashboard = reminders.dashboard.value;
   const openReminders = useOpenReminders();
   if (!dashboard) return null;
 
-  const { unconfirmed, contracts, visits, counts } = dashboard;
+  const { planned, contracts, visits, counts } = dashboard;
+  const passed = planned.filter(record => record.date < clock.today);
   const seeAll = (filter: ReminderFilter) => (
     <TextButton label="See all" onPress={() => openReminders(filter)} />
   );
 
   return (
     <>
-      <RecordSection title="Was this done?" records={unconfirmed} withProperty />
+      <RecordSection title="Was this done?" records={passed} withProperty />
+      <RecordSection title="Planned visits" records={planned.slice(passed.length)} withProperty />
       <RecordSection
         title="Bonds and contracts"
         action={counts.expiring > contracts.length && seeAll({ group: 'expiring' })}

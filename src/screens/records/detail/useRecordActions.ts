@@ -30,11 +30,14 @@ export function useRecordActions(record: NamedRecord): RecordActions {
   const ofKind = useKindActions(record);
   const { label, reminder } = KINDS[record.type];
 
-  const amend = useAction('Not saved', async (change: typeof stopReminder) => {
-    const outcome = await change(context, record.id);
-    if (outcome.status === 'limitReached') await showUpgradeSheet(outcome.limit);
-    else platform.toasts.show(`${label} updated`, 'done');
-  });
+  const amend = useAction(
+    'Not saved',
+    async (change: typeof stopReminder, id: string = record.id) => {
+      const outcome = await change(context, id);
+      if (outcome.status === 'limitReached') await showUpgradeSheet(outcome.limit);
+      else platform.toasts.show(`${label} updated`, 'done');
+    },
+  );
 
   const remove = useAction('Not deleted', async () => {
     const earlier = await listPredecessors(context.storage.db, record.id);
@@ -51,8 +54,15 @@ export function useRecordActions(record: NamedRecord): RecordActions {
   });
 
   function mainAction(): ActionRowProps | undefined {
-    if (record.planned)
-      return { label: 'Mark done', icon: Check, onPress: () => amend.run(confirmDone) };
+    const plannedId = record.planned ? record.id : record.plannedSuccessorId;
+    if (plannedId) {
+      const onPress = () => amend.run(confirmDone, plannedId);
+      return {
+        label: record.planned ? 'Mark done' : 'Mark the planned one done',
+        icon: Check,
+        onPress,
+      };
+    }
     if (!reminder || record.supersededById) return ofKind.main;
     return {
       label: reminder.followUpLabel,

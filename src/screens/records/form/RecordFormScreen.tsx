@@ -34,7 +34,8 @@ export const RecordFormScreen = observer(function RecordFormScreen({
     onSaved() {
       allowLeaving();
       platform.toasts.show(`${label} saved`, 'done');
-      navigation.goBack();
+      if (draft.purpose === 'copy') navigation.replace('Record', { recordId: draft.id });
+      else navigation.goBack();
     },
   });
   const hasChanges = form.formState.isDirty || recovered;

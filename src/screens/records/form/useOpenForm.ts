@@ -50,7 +50,7 @@ export function useOpenForm() {
         type,
         purpose: 'followUp',
         form: { ...fields, propertyId, photos: [] },
-        supersedes: [id],
+        followsId: id,
       });
     },
 

@@ -1,8 +1,9 @@
 import type { Invalid, LimitReached, Saved } from '../../../actions/changeData';
+import type { SeriesLinks, SeriesQuestion } from '../../../actions/placeInSeries';
 import { saveRecord, type SaveRequest } from '../../../actions/saveRecord';
-import type { NamedRecord } from '../../../domain/records';
 import { useSession } from '../../../stores/useSession';
 import { useSheets } from '../../../ui/sheets/useSheets';
+import { seriesQuestionText } from './seriesQuestionText';
 
 /** Saves a record, putting to the user whatever the save needs to ask. */
 export function useSaveAsking() {
@@ -18,18 +19,14 @@ export function useSaveAsking() {
       cancelLabel: 'Change the date',
     });
 
-  const askToSupersede = (earlier: NamedRecord[]) => {
-    const lines = earlier.map(
-      record =>
-        `${record.pestType} in ${record.roomNames.join(', ')} on ${settings.format.day(record.date)}`,
-    );
-    const reminders = earlier.length === 1 ? 'reminder' : 'reminders';
-    return sheets.ask<string[]>({
-      title: `Close the earlier ${reminders}?`,
-      message: `This repeats what you logged before:\n${lines.join('\n')}`,
+  const askToSupersede = (question: SeriesQuestion) => {
+    const { yes, no, ...text } = seriesQuestionText(question, settings.format);
+    const supersedes = question.earlier.map(record => record.id);
+    return sheets.ask<SeriesLinks>({
+      ...text,
       answers: [
-        { label: `Close the old ${reminders}`, value: earlier.map(record => record.id) },
-        { label: `Keep the old ${reminders}`, value: [], variant: 'plain' },
+        { label: yes, value: { supersedes, supersededById: question.later?.id } },
+        { label: no, value: { supersedes: [] }, variant: 'plain' },
       ],
     });
   };
@@ -42,8 +39,8 @@ export function useSaveAsking() {
       return (await confirmPlanned()) ? save({ ...request, plannedConfirmed: true }) : undefined;
     }
     if (outcome.status === 'askToSupersede') {
-      const supersedes = await askToSupersede(outcome.earlier);
-      return supersedes && save({ ...request, supersedes });
+      const links = await askToSupersede(outcome);
+      return links && save({ ...request, ...links });
     }
     return outcome;
   };
