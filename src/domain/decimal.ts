@@ -1,5 +1,6 @@
 import type { Locale } from './locale';
 import { parsed, refused, type Parsed } from './parsed';
+import { halfWidth } from './text';
 
 export type DecimalSeparator = Locale['decimalSeparator'];
 
@@ -29,7 +30,7 @@ const MAX_QUANTITY = 1_000_000_000;
 const MAX_QUANTITY_DECIMALS = 6;
 
 export function parseQuantity(text: string, separator: DecimalSeparator): Parsed<number> {
-  const decimal = readDecimal(text, separator);
+  const decimal = readDecimal(halfWidth(text), separator);
   if (!decimal) return refused(`Enter the quantity as a number, such as 1${separator}5.`);
   const quantity = Number(`${decimal.whole}.${decimal.fraction}`);
   if (decimal.negative || quantity === 0) return refused('Quantity must be greater than 0.');

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { FIRST_DAY, isDay, LAST_DAY, type Day } from './day';
 import type { DecimalSeparator } from './decimal';
 import { parsed, refused, type Parsed } from './parsed';
-import { formatCount } from './text';
+import { formatCount, halfWidth } from './text';
 
 export const TEXT_LIMITS = { name: 60, line: 200, shortNote: 200, notes: 10_000 };
 
@@ -84,7 +84,8 @@ export const choice = (options: Record<string, string>, whenBlank: string) =>
 
 export const optionalChoice = (options: Record<string, string>) => optional(readChoice(options));
 
-export function readWholeNumber(text: string, min: number, max: number): Parsed<number> {
+export function readWholeNumber(typed: string, min: number, max: number): Parsed<number> {
+  const text = halfWidth(typed);
   const value = Number(text);
   return /^\s*\d+\s*$/.test(text) && value >= min && value <= max
     ? parsed(value)

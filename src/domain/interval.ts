@@ -44,6 +44,8 @@ export function nextDueDate(date: Day, interval: Interval | null): Day | null {
 export function describeInterval(interval: Interval): string {
   const kind = intervalKind(interval);
   if (kind !== 'custom') return INTERVAL_KINDS[kind];
+  if (interval.unit === 'months' && interval.count % 12 === 0)
+    return `Every ${interval.count / 12} years`;
   const unit = interval.unit.slice(0, -1);
   return `Every ${interval.count === 1 ? unit : counted(interval.count, unit)}`;
 }

@@ -2,6 +2,7 @@ import { currencyDecimals, currencyOf } from './currency';
 import { readDecimal, type DecimalSeparator } from './decimal';
 import { memoize } from './memoize';
 import { parsed, refused, type Parsed } from './parsed';
+import { halfWidth } from './text';
 
 export interface Money {
   /** In the currency's smallest unit: cents of a dollar, but whole yen. */
@@ -14,16 +15,18 @@ const CURRENCY_SIGN = /[^-−+\d\s.,'’]+/;
 
 /** A sign or code in the text, as in `€23,07`, overrides `usualCurrency`. */
 export function parseMoney(
-  text: string,
+  typed: string,
   usualCurrency: string,
   separator: DecimalSeparator,
 ): Parsed<Money> {
+  const text = halfWidth(typed);
   const sign = CURRENCY_SIGN.exec(text)?.[0];
   const currency = sign ? currencyOf(sign, usualCurrency) : usualCurrency;
   const signSplitsDigits = /\d[^\d]*[^-−+\d\s.,'’][^\d]*\d/.test(text);
   const decimal = readDecimal(text.replace(CURRENCY_SIGN, ''), separator);
   if (!currency || !decimal || signSplitsDigits) {
-    return refused(`Enter the cost as an amount, such as 19${separator}99.`);
+    const example = formatAmount({ cents: 1999, currency: usualCurrency }, separator);
+    return refused(`Enter the cost as an amount, such as ${example}.`);
   }
 
   const decimals = currencyDecimals(currency);

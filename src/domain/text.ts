@@ -25,6 +25,11 @@ export function fold(text: string): string {
     .replace(FOLDABLE, character => PLAIN_LETTERS[character] ?? '');
 }
 
+/** East Asian keyboards type digits and signs in their full-width forms. */
+export function halfWidth(text: string): string {
+  return text.replace(/[\uff01-\uff5e]+/g, wide => wide.normalize('NFKC'));
+}
+
 /** Sorts as people expect: blind to case and accents, and with "Unit 2" before "Unit 10". */
 export function naturalSortKey(text: string): string {
   return fold(text).replace(/\d+/g, digits => digits.padStart(10, '0'));

@@ -1,7 +1,7 @@
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { keysOf } from '../domain/collections';
 import { Text } from './Text';
-import { MIN_TARGET, PRESSED, space, themedStyles } from './theme';
+import { MIN_TARGET, PRESSED, space, themedStyles, TYPE } from './theme';
 
 interface Props<Key extends string> {
   tabs: Record<Key, string>;
@@ -9,9 +9,13 @@ interface Props<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
+/** Below this, five tabs fit only in smaller type. */
+const FULL_SIZE_WIDTH = 390;
+
 /** Scrolls sideways where the tabs do not fit. */
 export function TabStrip<Key extends string>({ tabs, selected, onSelect }: Props<Key>) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < FULL_SIZE_WIDTH;
   return (
     <View style={styles.strip}>
       <ScrollView
@@ -32,7 +36,11 @@ export function TabStrip<Key extends string>({ tabs, selected, onSelect }: Props
               pressed && PRESSED,
             ]}
           >
-            <Text variant="label" color={key === selected ? 'accent' : 'muted'}>
+            <Text
+              variant="label"
+              style={isNarrow && TYPE.caption}
+              color={key === selected ? 'accent' : 'muted'}
+            >
               {tabs[key]}
             </Text>
           </Pressable>
@@ -44,14 +52,14 @@ export function TabStrip<Key extends string>({ tabs, selected, onSelect }: Props
 
 const useStyles = themedStyles(colors => ({
   strip: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.outline },
-  tabs: { flexGrow: 1, paddingHorizontal: space.sm },
+  tabs: { flexGrow: 1, paddingHorizontal: space.xs },
   tab: {
     flexGrow: 1,
     minHeight: MIN_TARGET,
     minWidth: MIN_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

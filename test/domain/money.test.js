@@ -12,6 +12,7 @@ describe.each(['.', ','])('where the decimal mark is "%s"', separator => {
     ['1,00,000.00', 10000000],
     [' 80 usd', 8000],
     ['.5', 50],
+    ['１５．５', 1550],
     ['0', 0],
     ['1,000,000', 100000000],
   ])('%s is %i cents', (text, cents) => {

@@ -63,6 +63,8 @@ export interface RecordKind<Content, Form> {
   summary(content: Content): string;
   /** Every field but the property, rooms, pest, cost and photos. */
   facts(content: Content, format: Formatter): Fact[];
+  /** For parts that a record can have several of, such as products. */
+  factsOfParts?(content: Content, format: Formatter): Fact[][];
   searchTexts(content: Content): (string | null)[];
   /** Present for kinds that can have a reminder. */
   reminder?: {

@@ -77,11 +77,12 @@ export const inspection: RecordKind<InspectionContent, InspectionForm> = {
     inspector: optionalText('Inspector', TEXT_LIMITS.line),
     ...costFields,
     stationsChecked: optional(text => readWholeNumber(text, 0, MAX_STATIONS)),
-    stationsActive: optional((text, _, { stationsChecked }) =>
-      Number(text) > Number(stationsChecked)
+    stationsActive: optional((text, _, { stationsChecked }) => {
+      const active = readWholeNumber(text, 0, MAX_STATIONS);
+      return active.ok && active.value > Number(stationsChecked)
         ? refused('This cannot be more than the stations checked.')
-        : readWholeNumber(text, 0, MAX_STATIONS),
-    ),
+        : active;
+    }),
     damageNotes: optionalText('Damage and repair notes', TEXT_LIMITS.notes),
   }),
 

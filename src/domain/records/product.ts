@@ -56,15 +56,11 @@ export function describeQuantity({ quantity, unit }: Product, format: Formatter)
   return joined([quantity !== null && format.number(quantity), unit], ' ');
 }
 
-export function productFacts(products: Product[], format: Formatter): Fact[] {
-  return products.flatMap((product, index): Fact[] => {
-    const number = products.length > 1 ? ` ${index + 1}` : '';
-    const ofProduct = number && `, product${number}`;
-    return [
-      [`Product${number}`, product.product],
-      [`Brand${ofProduct}`, product.brand],
-      [`EPA registration number${ofProduct}`, product.registrationNo],
-      [`Quantity${ofProduct}`, describeQuantity(product, format)],
-    ];
-  });
+export function productFacts(product: Product, format: Formatter): Fact[] {
+  return [
+    ['Product', product.product],
+    ['Brand', product.brand],
+    ['EPA registration number', product.registrationNo],
+    ['Quantity', describeQuantity(product, format)],
+  ];
 }

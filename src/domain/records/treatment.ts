@@ -110,12 +110,13 @@ export const treatment: RecordKind<TreatmentContent, TreatmentForm> = {
   facts: (content, format) => [
     ['Date', format.day(content.date)],
     ['Repeat interval', content.interval && describeInterval(content.interval)],
-    ...productFacts(content.products, format),
     ['Company', content.company],
     ['Technician', content.technician],
     ['Applicator license number', content.licenseNo],
     ['Notes', content.notes],
   ],
+
+  factsOfParts: ({ products }, format) => products.map(product => productFacts(product, format)),
 
   searchTexts: content => [
     ...content.products.flatMap(item => [item.product, item.brand, item.registrationNo, item.unit]),

@@ -19,7 +19,7 @@ const UNSENT = {
 };
 const SENT = {
   icon: CircleCheck,
-  title: 'Backup sent',
+  title: 'Backup saved',
   message: 'Check that the file has arrived, and keep it somewhere off this phone.',
 };
 

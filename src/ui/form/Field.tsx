@@ -23,10 +23,12 @@ interface Props {
   hint?: string;
   input?: RefObject<Focusable | null>;
   children: ReactNode;
+  /** Shown after the error, which stays beside the control. */
+  below?: ReactNode;
 }
 
 /** A label and an error around any control. The form comes here when this is its first error. */
-export function Field({ controller, label, hint, input, children }: Props) {
+export function Field({ controller, label, hint, input, children, below }: Props) {
   const error = controller.fieldState.error?.message;
   const frame = useRef<ViewHandle>(null);
   const reveal = useReveal();
@@ -62,6 +64,7 @@ export function Field({ controller, label, hint, input, children }: Props) {
           {error}
         </Text>
       ) : null}
+      {below}
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form>)
   const { field, fieldState } = controller;
   const input = useRef<Focusable>(null);
   return (
-    <Field controller={controller} label={label} hint={hint} input={input}>
+    <Field controller={controller} label={label} hint={hint} input={input} below={children}>
       <TextBox
         {...options}
         {...(verbatim && VERBATIM)}
@@ -52,7 +52,6 @@ export function TextField<Form extends FieldValues>(props: TextFieldProps<Form>)
         invalid={fieldState.invalid}
         rightIcon={suffix ? <Hint>{suffix}</Hint> : undefined}
       />
-      {children}
     </Field>
   );
 }

@@ -56,7 +56,11 @@ test.each(RECORD_TYPES)('every field that the app shows of a %s is printed', asy
   const record = await app.add(type, EVERY_FIELD[type]);
   const { text } = (await printed(app)).pages[1];
   const format = createFormatter('MMM d, yyyy', app.phone.locale);
-  const facts = KINDS[type].facts(record, format).map(([, value]) => value);
+  const groups = [
+    KINDS[type].facts(record, format),
+    ...(KINDS[type].factsOfParts?.(record, format) ?? []),
+  ];
+  const facts = groups.flat().map(([, value]) => value);
   for (const value of [...facts, record.pestType, ...record.roomNames]) {
     expect(text.replaceAll(',', '')).toContain(value.replaceAll(',', ''));
   }
