@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { settle } from './inspect';
 
 /** Uses the app as a person does: by what is on the screen and what it is called. */
 export class AppDriver {
@@ -108,6 +109,7 @@ export class AppDriver {
   async save(...answers) {
     await this.tap('Save', ...answers);
     await expect(this.page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
+    await settle(this.page);
   }
 
   async addRecord(kind, chips, fields) {

@@ -1,11 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 
-export async function settle(page) {
-  await page.evaluate(() => {
-    const finite = document
-      .getAnimations()
-      .filter(({ effect }) => effect.getTiming().iterations === 1);
-    return Promise.allSettled(finite.map(animation => animation.finished));
+/** Waits until the page has stopped changing, so that nothing moves away from under a tap. */
+export function settle(page) {
+  return page.evaluate(async () => {
+    let hasChanged = true;
+    const observer = new MutationObserver(() => (hasChanged = true));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    const isFading = () =>
+      document.getAnimations().some(({ effect }) => effect.getTiming().iterations === 1);
+    while (hasChanged || isFading()) {
+      hasChanged = false;
+      await new Promise(resolve => setTimeout(resolve, 150));
+    }
+    observer.disconnect();
   });
 }
 

@@ -81,7 +81,7 @@ export async function tour(app, look) {
   const backup = await app.receive('Save');
   await app.tap('Back', /^Backup and restore/);
   await app.pick('Restore from a file', backup);
-  await show('restore', 'Restore');
+  await show('restore', 'Replace and restore');
   await app.tap('Cancel');
 
   await app.goTo('Settings');

@@ -223,3 +223,8 @@ test('unreadable optional values can be kept in the notes instead', async () => 
   expect(changes).toEqual([about(2, 'Cost “included”')]);
   expect(problems).toEqual([about(3, 'Date “May”')]);
 });
+
+test('a column of cents is not read as dollars', async () => {
+  const { records, problems } = await previewOf(app, csvOf({ 'Cost (cents)': '1999' }));
+  expect([records, problems]).toEqual([[], [about(2, 'Its column is in cents')]]);
+});

@@ -7,6 +7,7 @@ import type { RowReader, Value } from './RowReader';
 const ADVICE = 'Write an amount, such as 19.99.';
 // The accounting format shows zero as a sign and a dash.
 const NO_CHARGE = /^(?:free|no charge|n\/c|([^\d\s-]{1,3})\s*-|-\s*([^\d\s-]{1,3}))$/i;
+const SMALL_UNIT = /\b(cents|pence)\b/i;
 const NEGATIVE = /[-−–(]/;
 
 function readCurrency(text: string, usual: string): Parsed<string> {
@@ -16,6 +17,8 @@ function readCurrency(text: string, usual: string): Parsed<string> {
 
 function readMoney(reader: RowReader, value: Value, stated: string | undefined): Parsed<Money> {
   const { context } = reader;
+  if (SMALL_UNIT.test(value.source.headerUnit))
+    return refused('Its column is in cents. Write 19.99 for 1999, and rename the column.');
   const zero = NO_CHARGE.exec(value.text);
   const { before, readings, after } = splitAmount(
     zero ? `${zero[1] ?? zero[2] ?? ''}0` : value.cell,
