@@ -58,6 +58,7 @@ export function GroupedList<Item extends { id: string }>(props: Props<Item>) {
       ListEmptyComponent={items && empty}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // Holding the old first row in place would hide a newly saved one above it.
       maintainVisibleContentPosition={{ disabled: true }}
