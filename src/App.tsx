@@ -3,30 +3,30 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { Platform } from './ports/platform';
 import { Launcher } from './screens/launch/Launcher';
 import { CrashBoundary } from './screens/shared/CrashBoundary';
-import { Session } from './stores/Session';
-import { SessionContext } from './stores/useSession';
+import { RootStore } from './stores/RootStore';
+import { StoresContext } from './stores/useStores';
 import { SheetHost } from './ui/sheets/SheetHost';
 import { ThemeProvider } from './ui/ThemeProvider';
 
 export function App({ platform }: { platform: Platform }) {
-  const [session] = useState(() => new Session(platform));
+  const [stores] = useState(() => new RootStore(platform));
   useEffect(() => {
-    void session.start();
-    return () => void session.stop();
-  }, [session]);
+    void stores.start();
+    return () => void stores.stop();
+  }, [stores]);
 
   const { Host: ToastHost } = platform.toasts;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>
-        <SessionContext value={session}>
-          <CrashBoundary onRetry={() => void session.start()}>
+        <StoresContext value={stores}>
+          <CrashBoundary onRetry={() => void stores.start()}>
             <SheetHost>
               <Launcher />
             </SheetHost>
           </CrashBoundary>
           {ToastHost && <ToastHost />}
-        </SessionContext>
+        </StoresContext>
       </ThemeProvider>
     </SafeAreaProvider>
   );

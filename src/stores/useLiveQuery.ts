@@ -1,12 +1,12 @@
 /* eslint-disable react-hooks/exhaustive-deps -- the rule checks these hooks where they are called */
 import { useEffect, useState, type DependencyList } from 'react';
 import type { Db } from '../db/schema';
-import { useSession } from './useSession';
+import { useStores } from './useStores';
 import { valueOf, watchQuery, type Query, type QueryResult } from './watchQuery';
 
 /** The query's result, kept current. Undefined at first; the old result stays until a new one. */
 export function useLiveQuery<Value>(query: Query<Value>, deps: DependencyList): Value | undefined {
-  const { storage } = useSession().context;
+  const { storage } = useStores().context;
   const [result, setResult] = useState<QueryResult<Value>>({});
   useEffect(() => watchQuery(storage, query, setResult), [storage, ...deps]);
   return valueOf(result);

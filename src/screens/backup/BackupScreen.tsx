@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { createBackup, type Backup } from '../../actions/backup';
 import { describeLastBackup } from '../../domain/settings';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,7 +19,7 @@ import { ReadyBackup } from './ReadyBackup';
 import { useRestore } from './useRestore';
 
 export const BackupScreen = observer(function BackupScreen() {
-  const { context, settings, properties } = useSession();
+  const { context, settings, properties } = useStores();
   const navigation = useStackNavigation();
   const [backup, setBackup] = useState<Backup>();
   const create = useJob('Not backed up', async job => setBackup(await createBackup(context, job)));

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { noteBackupSent, type Backup } from '../../actions/backup';
 import { inventoryTotals } from '../../domain/inventory';
 import { formatCount, formatSize } from '../../domain/text';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
@@ -24,7 +24,7 @@ const SENT = {
 };
 
 export function ReadyBackup({ backup }: { backup: Backup }) {
-  const { context } = useSession();
+  const { context } = useStores();
   const [isSent, setIsSent] = useState(false);
   const { summary } = backup;
   const onSent = async () => {

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { Inventory } from '../../domain/inventory';
 import type { BackupSummary } from '../../formats/backup/checkContents';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { SheetBody } from '../../ui/sheets/SheetBody';
@@ -18,7 +18,7 @@ interface Props {
 
 export const RestoreQuestion = observer(function RestoreQuestion(props: Props) {
   const { backup, current, onAnswer } = props;
-  const { format } = useSession().settings;
+  const { format } = useStores().settings;
   const isHarmless = current?.properties === 0;
   const replaced = current ? 'everything in this app' : 'the damaged database and its photos';
   return (

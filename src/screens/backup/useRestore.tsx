@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { restoreBackup } from '../../actions/restore';
 import { takeInventory } from '../../db/inventory';
 import type { BackupSummary } from '../../formats/backup/checkContents';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useJob } from '../shared/useJob';
 import { RestoreQuestion } from './RestoreQuestion';
 
 /** The whole restore: pick, check, ask, replace. It needs no navigator and no open database. */
 export function useRestore(onRestored: () => void) {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const sheets = useSheets();
   const [isConfirmed, setIsConfirmed] = useState(false);
 

@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { exportCalendar } from '../../actions/calendar';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { SwitchRow } from '../../ui/Row';
 import { SheetBody } from '../../ui/sheets/SheetBody';
@@ -39,7 +39,7 @@ function CalendarOptions({ what, onShare }: Props) {
 
 /** Offers one record's reminder, or all open ones, as a calendar file. */
 export function useCalendarSheet() {
-  const { context } = useSession();
+  const { context } = useStores();
   const sheets = useSheets();
   return useAction('Not shared', async (recordId?: string) => {
     const options = await sheets.show<{ withNames: boolean }>('Add to calendar', close => (

@@ -1,11 +1,11 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { observer } from 'mobx-react-lite';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { useAction } from '../shared/useAction';
 
 export const AlertHealthBanner = observer(function AlertHealthBanner() {
-  const { context, reminders } = useSession();
+  const { context, reminders } = useStores();
   const open = useAction('Settings did not open', () => context.notifications.openSettings());
   if (reminders.alertHealth === 'working') return null;
   return reminders.alertHealth === 'notPermitted' ? (

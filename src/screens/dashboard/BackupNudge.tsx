@@ -1,13 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import { observer } from 'mobx-react-lite';
 import { needsBackupNudge } from '../../domain/settings';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { useStackNavigation } from '../navigation/routes';
 import { useChangeSettings } from '../shared/useChangeSettings';
 
 export const BackupNudge = observer(function BackupNudge() {
-  const { clock, settings } = useSession();
+  const { clock, settings } = useStores();
   const navigation = useStackNavigation();
   const changeSettings = useChangeSettings();
   if (!needsBackupNudge(settings.values, clock.today)) return null;

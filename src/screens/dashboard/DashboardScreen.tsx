@@ -3,7 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { statusOf } from '../../domain/status';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Columns, Inline, Stack } from '../../ui/layout';
@@ -20,7 +20,7 @@ import { DueSections } from './DueSections';
 import { UnusedAppBanner } from './UnusedAppBanner';
 
 export const DashboardScreen = observer(function DashboardScreen() {
-  const { platform, clock, properties, reminders } = useSession();
+  const { platform, clock, properties, reminders } = useStores();
   const navigation = useStackNavigation();
   const openForm = useOpenForm();
   const dashboard = reminders.dashboard.value;

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import type { ReminderFilter } from '../../db/reminders';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { TextButton } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { Hint } from '../../ui/Text';
@@ -8,7 +8,7 @@ import { RecordSection } from '../records/RecordSection';
 import { useOpenReminders } from '../reminders/useOpenReminders';
 
 export const DueSections = observer(function DueSections() {
-  const { reminders, clock } = useSession();
+  const { reminders, clock } = useStores();
   const dashboard = reminders.dashboard.value;
   const openReminders = useOpenReminders();
   if (!dashboard) return null;

@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { hasReminderAfter } from '../../db/reminders';
 import { addDays } from '../../domain/day';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { useAction } from '../shared/useAction';
 import { useChangeSettings } from '../shared/useChangeSettings';
@@ -12,7 +12,7 @@ import { useChangeSettings } from '../shared/useChangeSettings';
 const DISTANT_ALERT_DAYS = 75;
 
 export const UnusedAppBanner = observer(function UnusedAppBanner() {
-  const { platform, clock, settings } = useSession();
+  const { platform, clock, settings } = useStores();
   const { today } = clock;
   const changeSettings = useChangeSettings();
   const open = useAction('Settings did not open', () => platform.device.openAppSettings());

@@ -2,8 +2,8 @@ import Database from 'lucide-react-native/icons/database';
 import { deleteAllData } from '../../actions/allData';
 import { APP_NAME } from '../../domain/disclaimers';
 import { explainFault } from '../../domain/errors';
-import type { DatabaseProblem } from '../../stores/Session';
-import { useSession } from '../../stores/useSession';
+import type { DatabaseProblem } from '../../stores/RootStore';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -14,7 +14,7 @@ import { JobProgress } from '../shared/JobProgress';
 import { useAction } from '../shared/useAction';
 
 function WaysOutOfDamage({ restart }: { restart: () => void }) {
-  const { context } = useSession();
+  const { context } = useStores();
   const sheets = useSheets();
   const restore = useRestore(restart);
   const startOver = useAction('Not deleted', async () => {
@@ -36,8 +36,8 @@ function WaysOutOfDamage({ restart }: { restart: () => void }) {
 }
 
 export function DatabaseProblemScreen({ problem, error }: DatabaseProblem) {
-  const session = useSession();
-  const restart = () => void session.start();
+  const stores = useStores();
+  const restart = () => void stores.start();
   const texts = {
     newer: {
       title: 'Update the app',

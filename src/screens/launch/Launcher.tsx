@@ -1,14 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Screen } from '../../ui/Screen';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { DatabaseProblemScreen } from './DatabaseProblemScreen';
 import { DisclaimerScreen } from './DisclaimerScreen';
 
 export const Launcher = observer(function Launcher() {
-  const session = useSession();
-  const { database } = session;
+  const stores = useStores();
+  const { database } = stores;
   if (database.status === 'problem') return <DatabaseProblemScreen {...database} />;
-  if (database.status === 'opening' || !session.isLoaded) return <Screen scrolls={false} />;
-  return session.settings.values.disclaimerAccepted ? <RootNavigator /> : <DisclaimerScreen />;
+  if (database.status === 'opening' || !stores.isLoaded) return <Screen scrolls={false} />;
+  return stores.settings.values.disclaimerAccepted ? <RootNavigator /> : <DisclaimerScreen />;
 });

@@ -2,7 +2,7 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { memo, useMemo } from 'react';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { IconButton } from '../../ui/Button';
 import { PALETTES, TYPE, useScheme, type Scheme } from '../../ui/theme';
 import { BackupScreen } from '../backup/BackupScreen';
@@ -44,7 +44,7 @@ function navigationTheme(scheme: Scheme): Theme {
 }
 
 export const RootNavigator = memo(function RootNavigator() {
-  const { runQueriesAgain } = useSession();
+  const { runQueriesAgain } = useStores();
   const scheme = useScheme();
   const theme = useMemo(() => navigationTheme(scheme), [scheme]);
   return (

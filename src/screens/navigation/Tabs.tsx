@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { useColors } from '../../ui/theme';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
@@ -20,7 +20,7 @@ const ICONS = { Dashboard: LayoutDashboard, Properties: House, Reminders: Bell, 
 const TAB_BAR_HEIGHT = 56;
 
 export function Tabs() {
-  const { runQueriesAgain } = useSession();
+  const { runQueriesAgain } = useStores();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useArrivals();

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { listDrafts } from '../../db/drafts';
 import { explainFault } from '../../domain/errors';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useStackNavigation } from './routes';
 
 /** Opens what the user came for: a form that was open when the app was killed, or a tapped alert. */
 export function useArrivals(): void {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const navigation = useStackNavigation();
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Image, Pressable, View, type ViewProps } from 'react-native';
 import { PHOTO_TAGS, photoPath, type Photo, type PhotoCopy } from '../../domain/photo';
 import { joined } from '../../domain/text';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Icon } from '../../ui/Icon';
 import { Hint, Text } from '../../ui/Text';
 import { PRESSED, radius, space, themedStyles } from '../../ui/theme';
@@ -19,7 +19,7 @@ interface Props extends Pick<ViewProps, 'style'> {
 
 /** A stored photo, or a placeholder if its file is missing or unreadable. */
 export function PhotoImage({ photo, copy, style }: Props) {
-  const { files } = useSession().context;
+  const { files } = useStores().context;
   const styles = useStyles();
   const path = photoPath(photo.id, copy);
   const [found, setFound] = useState<{ path: string; uri: string | null }>();

@@ -11,7 +11,7 @@ import { findRecord } from '../../db/records';
 import { PHOTO_TAGS, PHOTO_TIME_LABELS, type Photo } from '../../domain/photo';
 import type { LogRecord } from '../../domain/records';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
@@ -31,7 +31,7 @@ interface Props {
 }
 
 const Viewer = observer(function Viewer({ record, firstPhotoId }: Props) {
-  const { context, platform, settings } = useSession();
+  const { context, platform, settings } = useStores();
   const navigation = useStackNavigation();
   const sheets = useSheets();
   const showPhotoSheet = usePhotoSheet(record.type);

@@ -8,7 +8,7 @@ import { MAX_PHOTOS_PER_RECORD, type Photo, type PhotoSource } from '../../domai
 import { KINDS, type RecordType } from '../../domain/records';
 import type { FormBase } from '../../domain/records/base';
 import { counted, joined } from '../../domain/text';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
@@ -42,7 +42,7 @@ function problemOf(outcome: PhotosPicked, source: PhotoSource): string {
 }
 
 export function PhotosField({ type, label = 'Photos' }: { type: RecordType; label?: string }) {
-  const { context } = useSession();
+  const { context } = useStores();
   const { getValues } = useFormContext<FormBase>();
   const controller = useController<FormBase, 'photos'>({ name: 'photos' });
   const { value: photos, onChange } = controller.field;

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askStore, type StoreOutcome, type StoreRequest } from '../../actions/premium';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
@@ -27,7 +27,7 @@ function explain(outcome: Exclude<StoreOutcome, 'unlocked'>, request: StoreReque
 
 /** What Premium gives, with the buttons to buy or restore it. */
 export function PremiumPitch() {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const [request, setRequest] = useState<StoreRequest>();
   const [problem, setProblem] = useState<string>();
   const store = useAction('Premium was not saved', async (asked: StoreRequest) => {

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { FREE_LIMITS } from '../../domain/freeTier';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { SheetBody } from '../../ui/sheets/SheetBody';
 import { PremiumPitch } from './PremiumPitch';
@@ -22,7 +22,7 @@ interface Props {
 
 export const UpgradeOffer = observer(function UpgradeOffer({ reason, onUnlocked }: Props) {
   // The setting is watched, not the store's answer, since a purchase can succeed after its timeout.
-  const { isPremium } = useSession().settings.values;
+  const { isPremium } = useStores().settings.values;
   useEffect(() => {
     if (isPremium) onUnlocked();
   }, [isPremium, onUnlocked]);

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { countLapsedByProperty } from '../../db/reminders';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { FloatingButton } from '../../ui/FloatingButton';
@@ -14,7 +14,7 @@ import { useStackNavigation } from '../navigation/routes';
 import { PropertyCard } from './PropertyCard';
 
 export const PropertiesScreen = observer(function PropertiesScreen() {
-  const { properties, clock } = useSession();
+  const { properties, clock } = useStores();
   const navigation = useStackNavigation();
   const { today } = clock;
   const lapsed = useLiveQuery(db => countLapsedByProperty(db, today), [today]);

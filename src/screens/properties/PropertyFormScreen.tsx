@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { saveProperty } from '../../actions/properties';
 import { PROPERTY_TYPES, propertyForm, propertySchema } from '../../domain/property';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/form/ChoiceField';
 import { TextField } from '../../ui/form/TextField';
@@ -16,7 +16,7 @@ export const PropertyFormScreen = observer(function PropertyFormScreen({
   route,
   navigation,
 }: ScreenProps<'PropertyForm'>) {
-  const { context, platform, properties } = useSession();
+  const { context, platform, properties } = useStores();
   const editedId = route.params.propertyId;
   const [propertyId] = useState(() => editedId ?? context.device.newId());
   const { form, submit } = useSchemaForm({

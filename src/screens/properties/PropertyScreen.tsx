@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { findProperty } from '../../db/properties';
 import { KINDS, RECORD_TYPES, type RecordType } from '../../domain/records';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { FloatingButton } from '../../ui/FloatingButton';
 import { Screen } from '../../ui/Screen';
 import { useSheets } from '../../ui/sheets/useSheets';
@@ -34,7 +34,7 @@ export const PropertyScreen = observer(function PropertyScreen({
   navigation,
 }: ScreenProps<'Property'>) {
   const { propertyId, roomId } = route.params;
-  const property = useSession().properties.find(propertyId);
+  const property = useStores().properties.find(propertyId);
   const sheets = useSheets();
   const openForm = useOpenForm();
   const { showMenu } = usePropertyMenu();

@@ -7,7 +7,7 @@ import { countRecordsByRoom, listRooms } from '../../db/rooms';
 import type { Room } from '../../domain/room';
 import { counted } from '../../domain/text';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { GroupedList } from '../../ui/GroupedList';
@@ -19,7 +19,7 @@ import { useRoomSheet } from './useRoomSheet';
 type CountedRoom = Room & { records: number };
 
 export function RoomsTab({ propertyId }: { propertyId: string }) {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const sheets = useSheets();
   const showRoomSheet = useRoomSheet(propertyId);
   const rooms = useLiveQuery(

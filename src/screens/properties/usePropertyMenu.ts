@@ -8,13 +8,13 @@ import { listPhotoIds } from '../../db/photos';
 import { countRecords } from '../../db/records';
 import type { Property } from '../../domain/property';
 import { describeHoldings } from '../../domain/records';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useStackNavigation } from '../navigation/routes';
 import { useAction } from '../shared/useAction';
 
 export function usePropertyMenu() {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const navigation = useStackNavigation();
   const sheets = useSheets();
 

@@ -1,12 +1,12 @@
 import { saveRoom } from '../../actions/rooms';
 import { roomSchema, type Room } from '../../domain/room';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { NameForm } from '../shared/NameForm';
 
 /** Renames `existing`, or adds a room. Gives the room's id once it is saved. */
 export function useRoomSheet(propertyId: string) {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const { device, toasts } = platform;
   const sheets = useSheets();
   return async (existing?: Room) => {

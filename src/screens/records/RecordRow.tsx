@@ -3,7 +3,7 @@ import type { Formatter } from '../../domain/formatter';
 import { KINDS, type NamedRecord } from '../../domain/records';
 import { statusLabel } from '../../domain/status';
 import { joined } from '../../domain/text';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { RowFrame, RowLine } from '../../ui/Row';
 import { Hint, Text } from '../../ui/Text';
 import { useStackNavigation } from '../navigation/routes';
@@ -36,7 +36,7 @@ export const RecordRow = observer(function RecordRow({
   withProperty,
   asReminder = false,
 }: Props) {
-  const { clock, settings, properties } = useSession();
+  const { clock, settings, properties } = useStores();
   const navigation = useStackNavigation();
   const kind = KINDS[record.type];
   const status = statusLabel(record, clock.today);

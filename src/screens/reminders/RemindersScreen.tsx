@@ -8,7 +8,7 @@ import { listReminders, type ReminderGroup } from '../../db/reminders';
 import { KINDS, RECORD_TYPES, type RecordType } from '../../domain/records';
 import { DUE_SOON_DAYS, dueBand } from '../../domain/status';
 import { usePagedQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -45,7 +45,7 @@ export const RemindersScreen = observer(function RemindersScreen({
   route,
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Reminders'>) {
-  const { clock, properties } = useSession();
+  const { clock, properties } = useStores();
   const showCalendarSheet = useCalendarSheet();
   const { type, group } = route.params ?? {};
   const { today } = clock;

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { buildReport, type BuiltReport } from '../../actions/report';
 import { defaultOptions, reportSchema, type ReportForm } from '../../domain/report/options';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,7 +21,7 @@ export const ReportScreen = observer(function ReportScreen({
   route,
   navigation,
 }: ScreenProps<'Report'>) {
-  const { context, settings, properties } = useSession();
+  const { context, settings, properties } = useStores();
   const { isPremium } = settings.values;
   const showUpgradeSheet = useUpgradeSheet();
   const [report, setReport] = useState<BuiltReport>();

@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { currencyOptions } from '../../domain/currency';
 import { DATE_FORMATS, formatDay, twoDigits } from '../../domain/dateFormat';
 import type { Preferences } from '../../domain/settings';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import type { Option } from '../../ui/sheets/OptionList';
@@ -13,7 +13,7 @@ import { useSheets } from '../../ui/sheets/useSheets';
 import { useChangeSettings } from '../shared/useChangeSettings';
 
 export const PreferenceRows = observer(function PreferenceRows() {
-  const { clock, settings } = useSession();
+  const { clock, settings } = useStores();
   const { values, format } = settings;
   const sheets = useSheets();
   const changeSettings = useChangeSettings();

@@ -6,7 +6,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import { describeLastBackup } from '../../domain/settings';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { ActionRow, Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -18,7 +18,7 @@ import { PreferenceRows } from './PreferenceRows';
 import { useDeleteAllData } from './useDeleteAllData';
 
 export const SettingsScreen = observer(function SettingsScreen() {
-  const { values, format } = useSession().settings;
+  const { values, format } = useStores().settings;
   const navigation = useStackNavigation();
   const deleteAllData = useDeleteAllData();
   return (

@@ -1,13 +1,13 @@
 import { deleteAllData } from '../../actions/allData';
 import { takeInventory } from '../../db/inventory';
 import { describeInventory } from '../../domain/inventory';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { useStackNavigation } from '../navigation/routes';
 import { useAction } from '../shared/useAction';
 
 export function useDeleteAllData() {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const navigation = useStackNavigation();
   const sheets = useSheets();
 

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { IconButton } from '../../ui/Button';
 import { Field, type FieldProps } from '../../ui/form/Field';
 import { Icon } from '../../ui/Icon';
@@ -21,7 +21,7 @@ interface Props<Form extends FieldValues> extends FieldProps<Form, string> {
 
 export const DateField = observer(function DateField<Form extends FieldValues>(props: Props<Form>) {
   const { control, name, label, mode = 'date', optional, placeholder = 'Choose' } = props;
-  const { platform, settings, clock } = useSession();
+  const { platform, settings, clock } = useStores();
   const box = useFieldStyles();
   const controller = useController({ control, name });
   const { field, fieldState } = controller;

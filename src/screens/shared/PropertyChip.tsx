@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { FilterChip, withAll } from '../../ui/FilterChip';
 
 interface Props {
@@ -9,6 +9,6 @@ interface Props {
 
 /** Narrows a screen to one property, or to none. */
 export const PropertyChip = observer(function PropertyChip(props: Props) {
-  const { options } = useSession().properties;
+  const { options } = useStores().properties;
   return <FilterChip title="Property" options={withAll('All properties', options)} {...props} />;
 });

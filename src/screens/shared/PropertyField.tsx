@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { observer } from 'mobx-react-lite';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Pressable } from 'react-native';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Field, type FieldProps } from '../../ui/form/Field';
 import { Icon } from '../../ui/Icon';
 import { useSheets } from '../../ui/sheets/useSheets';
@@ -19,7 +19,7 @@ export const PropertyField = observer(function PropertyField<Form extends FieldV
   name,
   onChanged,
 }: Props<Form>) {
-  const { properties } = useSession();
+  const { properties } = useStores();
   const sheets = useSheets();
   const styles = useFieldStyles();
   const controller = useController({ control, name });

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { OutgoingFile } from '../../ports/documents';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/layout';
 import { useSheets } from '../../ui/sheets/useSheets';
@@ -21,7 +21,7 @@ const WAS_IT_SENT = {
 };
 
 export function ShareButtons({ file, onSent }: Props) {
-  const { documents, toasts } = useSession().platform;
+  const { documents, toasts } = useStores().platform;
   const sheets = useSheets();
   const send = useAction('Not sent', async (way: 'share' | 'save') => {
     const wasSent = await documents[way](file);

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { explainFault } from '../../domain/errors';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 
 /**
  * Makes a press handler of asynchronous work. A press while it runs is ignored, and a fault is
@@ -10,7 +10,7 @@ export function useAction<Args extends unknown[]>(
   failure: string,
   work: (...args: Args) => Promise<unknown>,
 ) {
-  const { toasts } = useSession().platform;
+  const { toasts } = useStores().platform;
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
   const setRunning = (running: boolean) => {

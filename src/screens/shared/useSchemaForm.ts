@@ -3,7 +3,7 @@ import type Joi from 'joi';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { Invalid, LimitReached, Saved } from '../../actions/changeData';
 import { currentFormContext } from '../../actions/current';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useUpgradeSheet } from '../premium/useUpgradeSheet';
 import { useAction } from './useAction';
 
@@ -17,7 +17,7 @@ interface Options<Form> {
 
 /** The conventions of every form: check a field when it is left, and never lose what was typed. */
 export function useSchemaForm<Form extends FieldValues>(options: Options<Form>) {
-  const { device } = useSession().context;
+  const { device } = useStores().context;
   const showUpgradeSheet = useUpgradeSheet();
   const check = joiResolver(options.schema, { abortEarly: false });
   const form = useForm<Form>({

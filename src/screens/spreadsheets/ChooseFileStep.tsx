@@ -8,7 +8,7 @@ import { pickSpreadsheet, type Spreadsheet } from '../../actions/importSpreadshe
 import type { ImportChoices } from '../../domain/importing/choices';
 import { formatCount } from '../../domain/text';
 import { IMPORT_LIMITS } from '../../formats/spreadsheet/limits';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ChooseFileStep({ onOpened }: Props) {
-  const { context } = useSession();
+  const { context } = useStores();
   const [refusal, setRefusal] = useState<string>();
   const opening = useJob('Not opened', async job => {
     setRefusal(undefined);

@@ -8,7 +8,7 @@ import { KINDS, RECORD_TYPES, type RecordType } from '../../domain/records';
 import { counted } from '../../domain/text';
 import type { OutgoingFile } from '../../ports/documents';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,7 +25,7 @@ import { ShareButtons } from '../shared/ShareButtons';
 import { useJob } from '../shared/useJob';
 
 export function ExportScreen({ route }: ScreenProps<'SpreadsheetExport'>) {
-  const { context } = useSession();
+  const { context } = useStores();
   const [propertyId, setPropertyId] = useState(route.params.propertyId);
   const [chosenType, setChosenType] = useState<RecordType>();
   const [made, setMade] = useState<CsvRequest & { file: OutgoingFile }>();

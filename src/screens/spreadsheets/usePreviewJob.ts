@@ -4,13 +4,13 @@ import {
   type Spreadsheet,
 } from '../../actions/importSpreadsheet';
 import type { ImportChoices } from '../../domain/importing/choices';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { useJob } from '../shared/useJob';
 
 export type OnPreview = (preview: ImportPreview, choices: ImportChoices) => void;
 
 export function usePreviewJob(file: Spreadsheet, onPreview: OnPreview) {
-  const { context } = useSession();
+  const { context } = useStores();
   return useJob('Not read', async (job, choices: ImportChoices) =>
     onPreview(await previewImport(context, file, choices, job), choices),
   );

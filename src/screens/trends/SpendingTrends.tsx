@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { spendingBy, type Spending, type TrendFilter } from '../../db/trends';
 import { groupBy } from '../../domain/collections';
 import { useLiveQuery } from '../../stores/useLiveQuery';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { BarList } from '../../ui/BarList';
 import { Card, Section } from '../../ui/Card';
 import { FilterChip, withAll } from '../../ui/FilterChip';
@@ -19,7 +19,7 @@ interface ChartsProps {
 
 /** A chart for each currency, so that no total or scale ever mixes two. */
 const SpendingCharts = observer(function SpendingCharts({ title, spending, labelOf }: ChartsProps) {
-  const { money } = useSession().settings.format;
+  const { money } = useStores().settings.format;
   return (
     <Section title={title}>
       {[...groupBy(spending, row => row.currency)].map(([currency, rows]) => (
@@ -53,7 +53,7 @@ export const SpendingTrends = observer(function SpendingTrends({
   propertyId,
   pestType,
 }: TrendFilter) {
-  const { properties } = useSession();
+  const { properties } = useStores();
   const [year, setYear] = useState<string>();
   const spending = useLiveQuery(
     async db => ({

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { useSession } from '../../stores/useSession';
+import { useStores } from '../../stores/useStores';
 import { Inline } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../navigation/routes';
@@ -10,7 +10,7 @@ import { SightingTrends } from './SightingTrends';
 import { SpendingTrends } from './SpendingTrends';
 
 export const TrendsScreen = observer(function TrendsScreen({ route }: ScreenProps<'Trends'>) {
-  const { today } = useSession().clock;
+  const { today } = useStores().clock;
   const [propertyId, setPropertyId] = useState(route.params.propertyId);
   const [pestType, setPestType] = useState<string>();
   return (

@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { findRecord } from '../../../db/records';
 import { KINDS, type NamedRecord } from '../../../domain/records';
 import { useLiveQuery } from '../../../stores/useLiveQuery';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { Button } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -20,7 +20,7 @@ import { Predecessors, Successor } from './SeriesLinks';
 import { useRecordActions } from './useRecordActions';
 
 const RecordDetail = observer(function RecordDetail({ record }: { record: NamedRecord }) {
-  const { clock, settings } = useSession();
+  const { clock, settings } = useStores();
   const openForm = useOpenForm();
   const { main, others } = useRecordActions(record);
   useHeader(KINDS[record.type].label, {

@@ -4,7 +4,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import { listRooms } from '../../../db/rooms';
 import type { NamedRecord } from '../../../domain/records';
 import { fold } from '../../../domain/text';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import type { ActionRowProps } from '../../../ui/Row';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { useAction } from '../../shared/useAction';
@@ -18,7 +18,7 @@ export interface RecordActions {
 
 /** The actions that only one kind of record has. */
 export function useKindActions(record: NamedRecord): RecordActions {
-  const { context, platform, properties, clock } = useSession();
+  const { context, platform, properties, clock } = useStores();
   const sheets = useSheets();
   const openForm = useOpenForm();
   const call = useAction('The call did not start', (phone: string) => context.device.call(phone));

@@ -9,7 +9,7 @@ import { listPredecessors } from '../../../db/records';
 import { KINDS, type NamedRecord } from '../../../domain/records';
 import { hasOpenReminder } from '../../../domain/status';
 import { counted, joined } from '../../../domain/text';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import type { ActionRowProps } from '../../../ui/Row';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { useCalendarSheet } from '../../calendar/useCalendarSheet';
@@ -21,7 +21,7 @@ import { useKindActions, type RecordActions } from './useKindActions';
 
 /** What can be done with a record in its present state. */
 export function useRecordActions(record: NamedRecord): RecordActions {
-  const { context, platform } = useSession();
+  const { context, platform } = useStores();
   const navigation = useStackNavigation();
   const sheets = useSheets();
   const openForm = useOpenForm();

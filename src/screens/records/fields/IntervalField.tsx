@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { readDay, validate } from '../../../domain/fields';
 import { INTERVAL_KINDS, INTERVAL_UNITS, nextDueDate } from '../../../domain/interval';
 import { intervalField, type IntervalForm } from '../../../domain/records/sharedFields';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { ChipChoice } from '../../../ui/ChipChoice';
 import { ChoiceField } from '../../../ui/form/ChoiceField';
 import { TextField } from '../../../ui/form/TextField';
@@ -11,7 +11,7 @@ import { Stack } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
 export const IntervalField = observer(function IntervalField() {
-  const { format } = useSession().settings;
+  const { format } = useStores().settings;
   const { control, setValue, trigger } = useFormContext<{ date: string; interval: IntervalForm }>();
   const [date, typed] = useWatch({ control, name: ['date', 'interval'] });
   const interval = validate(intervalField, typed);

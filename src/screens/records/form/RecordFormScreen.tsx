@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { FormProvider } from 'react-hook-form';
 import type { OpenDraft } from '../../../actions/openDraft';
 import { KINDS } from '../../../domain/records';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +22,7 @@ export const RecordFormScreen = observer(function RecordFormScreen({
   navigation,
 }: ScreenProps<'RecordForm'>) {
   const { draft, recovered = false } = route.params;
-  const { platform, properties } = useSession();
+  const { platform, properties } = useStores();
   const { label, schema } = KINDS[draft.type];
   const { Fields } = KIND_LOOKS[draft.type];
   const saveAsking = useSaveAsking();

@@ -2,7 +2,7 @@ import { createContext, useEffect, useState } from 'react';
 import { OpenDraft } from '../../../actions/openDraft';
 import type { RecordForm } from '../../../domain/records';
 import type { Draft } from '../../../domain/records/draft';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 
 export const WhileAddingPhotosContext = createContext<OpenDraft['whileAddingPhotos']>(add => add());
 
@@ -12,7 +12,7 @@ export function useDraft(
   getValues: () => RecordForm,
   hasChanges: boolean,
 ): OpenDraft {
-  const { context } = useSession();
+  const { context } = useStores();
   const [open] = useState(() => new OpenDraft(context, draft, getValues));
   useEffect(
     () =>

@@ -2,12 +2,12 @@ import { currentTime } from '../../../actions/current';
 import { KINDS, type LogRecord, type RecordForm, type RecordType } from '../../../domain/records';
 import type { FormDefaults } from '../../../domain/records/base';
 import type { Draft } from '../../../domain/records/draft';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { useStackNavigation } from '../../navigation/routes';
 
 /** The ways a record's form opens, each with what it starts from. */
 export function useOpenForm() {
-  const { context, clock, settings, properties } = useSession();
+  const { context, clock, settings, properties } = useStores();
   const navigation = useStackNavigation();
 
   const defaults = (): FormDefaults => ({

@@ -1,13 +1,13 @@
 import type { Invalid, LimitReached, Saved } from '../../../actions/changeData';
 import type { SeriesLinks, SeriesQuestion } from '../../../actions/placeInSeries';
 import { saveRecord, type SaveRequest } from '../../../actions/saveRecord';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { seriesQuestionText } from './seriesQuestionText';
 
 /** Saves a record, putting to the user whatever the save needs to ask. */
 export function useSaveAsking() {
-  const { context, settings } = useSession();
+  const { context, settings } = useStores();
   const sheets = useSheets();
 
   const confirmPlanned = () =>

@@ -2,13 +2,13 @@ import { givenValueSchema, type GivenField } from '../../../domain/importing/cho
 import { FIELDS } from '../../../domain/importing/fields';
 import { PESTS } from '../../../domain/pests';
 import { DEFAULT_ROOMS } from '../../../domain/room';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { NameForm } from '../../shared/NameForm';
 
 /** Gives the chosen or typed name, an empty one to take it back, or undefined if dismissed. */
 export function useGivenValueSheet(sheetName: string) {
-  const { properties } = useSession();
+  const { properties } = useStores();
   const sheets = useSheets();
   return async (field: GivenField, current = '') => {
     const { label: title } = FIELDS[field];

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { KINDS, type NamedRecord } from '../../../domain/records';
 import { statusLabel } from '../../../domain/status';
 import { joined } from '../../../domain/text';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { RowFrame, RowLine } from '../../../ui/Row';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { Hint, Text } from '../../../ui/Text';
@@ -12,7 +12,7 @@ import { StatusBadges } from '../../records/StatusBadges';
 
 /** A record that is not saved yet, so pressing it shows its fields in a sheet. */
 export const NewRecordRow = observer(function NewRecordRow({ record }: { record: NamedRecord }) {
-  const { clock, settings } = useSession();
+  const { clock, settings } = useStores();
   const { format } = settings;
   const sheets = useSheets();
   const kind = KINDS[record.type];

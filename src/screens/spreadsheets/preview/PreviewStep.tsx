@@ -6,7 +6,7 @@ import {
 } from '../../../actions/importSpreadsheet';
 import type { ImportChoices } from '../../../domain/importing/choices';
 import { counted, formatCount } from '../../../domain/text';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { Button } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
 import { SwitchRow } from '../../../ui/Row';
@@ -58,7 +58,7 @@ export function PreviewStep({
   onChangeColumns,
   onImported,
 }: Props) {
-  const { context } = useSession();
+  const { context } = useStores();
   const showUpgradeSheet = useUpgradeSheet();
   const [chosenTab, setTab] = useState<Tab>();
   const lists = useMemo(() => listsOf(preview), [preview]);

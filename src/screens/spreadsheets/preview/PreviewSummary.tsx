@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ImportPreview } from '../../../actions/importSpreadsheet';
 import { describePlan, listNames } from '../../../domain/importing/describePlan';
-import { useSession } from '../../../stores/useSession';
+import { useStores } from '../../../stores/useStores';
 import { Card } from '../../../ui/Card';
 import { Stack } from '../../../ui/layout';
 import { Hint, Text } from '../../../ui/Text';
@@ -12,7 +12,7 @@ export const PreviewSummary = observer(function PreviewSummary({
 }: {
   preview: ImportPreview;
 }) {
-  const { headline, details } = describePlan(preview, useSession().settings.format);
+  const { headline, details } = describePlan(preview, useStores().settings.format);
   const leftOut = listNames('Not imported', preview.leftOutNames);
   return (
     <Card>

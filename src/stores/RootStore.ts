@@ -16,7 +16,7 @@ export interface DatabaseProblem {
 type DatabaseState = { status: 'opening' } | { status: 'open' } | DatabaseProblem;
 
 /** One run of the app on one platform: its database, its stores and what keeps them current. */
-export class Session {
+export class RootStore {
   readonly context: Context;
   readonly clock: ClockStore;
   readonly settings: SettingsStore;
