@@ -10,7 +10,6 @@ const untransformedPackages = [
   '@react-native',
   '@react-navigation',
   '@rneui',
-  '@shopify/flash-list',
   'burnt',
   'lucide-react-native',
   'mobx',

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Divider } from './Card';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { Stack } from './layout';
@@ -27,7 +26,7 @@ export function GroupedList<Item extends { id: string }>(props: Props<Item>) {
     return item && groupTitleOf(item);
   };
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => {
@@ -53,15 +52,17 @@ export function GroupedList<Item extends { id: string }>(props: Props<Item>) {
           <Stack gap="md" style={styles.header}>
             {header}
           </Stack>
-        ) : null
+        ) : undefined
       }
       ListEmptyComponent={items && empty}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      // Holding the old first row in place would hide a newly saved one above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // One screen on either side. The default of ten would draw most of a landlord's properties.
+      windowSize={3}
+      initialNumToRender={8}
+      onEndReachedThreshold={0.5}
     />
   );
 }
